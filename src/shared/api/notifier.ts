@@ -1,0 +1,4 @@
+/** Stramash sends no notifications, so no production version exists. */
+export interface Notifier {
+  notify(title: string, body: string): Promise<void>;
+}
