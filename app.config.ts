@@ -1,14 +1,17 @@
-import type { ExpoConfig } from 'expo/config';
+// Lets this file import other TypeScript.
+import 'tsx/cjs';
 
-const config: ExpoConfig = {
-  name: 'Stramash',
-  slug: 'stramash',
-  scheme: 'stramash',
-  orientation: 'portrait',
-  userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  experiments: { reactCompiler: true },
-  extra: { feedUrl: process.env.FEED_URL },
-};
+import { createAppConfig } from './plugins/appConfig';
+import { parseFeedUrl } from './src/shared/config/feedUrl';
 
-export default config;
+function requireFeedUrl(): string {
+  try {
+    return parseFeedUrl(process.env.FEED_URL);
+  } catch (error) {
+    // Expo would bury a thrown error in a stack trace.
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}
+
+export default createAppConfig(requireFeedUrl());

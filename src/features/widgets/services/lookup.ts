@@ -1,6 +1,5 @@
 import { clubOfRow } from '@/league/clubs';
-import { compareText } from '@/league/ranking';
-import type { DivisionId, StandingRow } from '@/league/types';
+import { DIVISION_IDS, type DivisionId, type StandingRow } from '@/league/types';
 import { counted } from '@/league/wording';
 import type { WidgetOptions, WidgetSize } from '@/shared/api/widgetBridge';
 
@@ -50,14 +49,19 @@ export interface ResolvedWidget {
   table: ResolvedTable | null;
 }
 
+function isLater(a: WidgetSnapshot, b: WidgetSnapshot): boolean {
+  if (a.season !== null && b.season !== null && a.season !== b.season) return a.season > b.season;
+  return a.changedAt > b.changedAt;
+}
+
 /** Around promotion two tables can list a club: the later season wins, then the later change. */
 function snapshotListing(snapshots: WidgetSnapshots, clubId: string | null) {
-  return Object.values(snapshots)
-    .filter(({ rows }) => rows.some((row) => row.clubId === clubId))
-    .sort(
-      (a, b) =>
-        compareText(b.season ?? '', a.season ?? '') || compareText(b.changedAt, a.changedAt),
-    )[0];
+  let latest: WidgetSnapshot | undefined;
+  for (const snapshot of DIVISION_IDS.map((id) => snapshots[id])) {
+    if (!snapshot?.rows.some((row) => row.clubId === clubId)) continue;
+    if (!latest || isLater(snapshot, latest)) latest = snapshot;
+  }
+  return latest;
 }
 
 function describeRow(

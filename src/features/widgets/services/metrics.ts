@@ -53,6 +53,8 @@ export const COMMON_METRICS = {
   barHeight: 12,
   positionWidth: 16,
   textSize: 12,
+  /** A name that doesn't fit shrinks this far before it is cut short. */
+  leastTextSize: 8,
   /** Column titles, the updated time and small's second line. */
   captionSize: 10,
   /** Small's footer, and large's line of column titles. */
