@@ -6,6 +6,7 @@ import { version } from '../package.json';
 import { PALETTES } from '../src/shared/styles/palette';
 import { APPLE_TEAM_ID, BUILD_NUMBER, BUNDLE_ID } from './identity';
 import { fromExpoRoot, inRepository } from './paths';
+import { withWidgets } from './widgets/withWidgets';
 import { withNoBackup } from './withNoBackup';
 
 const brandImage = (name: string) => fromExpoRoot(`assets/brand/${name}.png`);
@@ -98,5 +99,5 @@ export function createAppConfig(feedUrl: string | null): ExpoConfig {
     experiments: { reactCompiler: true },
     extra: feedUrl === null ? {} : { feedUrl },
   };
-  return withNoBackup(config);
+  return withWidgets(withNoBackup(config), { feedUrl });
 }
