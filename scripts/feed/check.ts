@@ -21,6 +21,11 @@ runCommand(async () => {
     ? createHttpFeed(parseFeedUrl(source))
     : folderFeed(resolveFeedFolder(source));
   const findings = await inspectFeed(feed);
-  for (const { verdict, detail } of findings) console.log(`${verdict.padEnd(14)}${detail}`);
-  if (findings.some(({ verdict }) => verdict === 'fault')) process.exitCode = 1;
+  const faults: string[] = [];
+  for (const { verdict, detail } of findings) {
+    const line = `${verdict.padEnd(14)}${detail}`;
+    if (verdict === 'fault') faults.push(line);
+    else console.log(line);
+  }
+  if (faults.length > 0) throw new Error(faults.join('\n'));
 });

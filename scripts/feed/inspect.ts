@@ -19,6 +19,9 @@ export function folderFeed(folder: string): LeagueFeed {
   );
 }
 
+const counted = ({ length }: unknown[], noun: string) =>
+  `${length} ${noun}${length === 1 ? '' : 's'}`;
+
 async function inspectDivision(feed: LeagueFeed, divisionId: DivisionId): Promise<Finding[]> {
   async function read<Payload>(file: FeedFile, reply: Promise<FeedReply<Payload>>) {
     const path = feedPath(file, divisionId);
@@ -45,7 +48,11 @@ async function inspectDivision(feed: LeagueFeed, divisionId: DivisionId): Promis
   }
   checkPair(divisionId, table, games);
 
-  const counts = `${table.standings.length} clubs, ${games.fixtures.length} fixtures, ${games.scorers.length} scorers`;
+  const counts = [
+    counted(table.standings, 'club'),
+    counted(games.fixtures, 'fixture'),
+    counted(games.scorers, 'scorer'),
+  ].join(', ');
   const ok: Finding = { verdict: 'ok', detail: `${divisionId}: ${counts}` };
   const mismatch = findMismatch(table, games);
   if (!mismatch) return [ok];

@@ -68,8 +68,8 @@ export function createLeagueStore(storage: KeyValueStorage) {
       const times = { fetchedAt, changedAt: isSameTable ? old.changedAt : fetchedAt };
       const division = { data, ...times, standingsEtag: pair.standings.etag };
       pairs.set(divisionId, pair);
-      setCached({ ...cached, [divisionId]: division });
       cache.write(divisionId, { pair, ...times });
+      setCached({ ...cached, [divisionId]: division });
       return division;
     },
 

@@ -29,10 +29,10 @@ async function withDeadline<Result>(work: (signal: AbortSignal) => Promise<Resul
 }
 
 /** One line with no control characters, since a JSON error quotes the body. */
-function explain(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  const detail = error.cause instanceof Error ? error.cause.message : '';
-  const text = detail ? `${error.message} (${detail})` : error.message;
+function explain(error: Error): string {
+  const { message = String(error), cause } = error;
+  const detail = (cause as Error | undefined)?.message;
+  const text = detail ? `${message} (${detail})` : message;
   return text.replace(/[\u0000-\u001f\u007f-\u009f]+/g, ' ');
 }
 
@@ -59,7 +59,7 @@ export function createHttpFeed(baseUrl: string, fetcher: Fetcher = fetch): Leagu
         if (!response.ok) throw new FeedError(path, `the server answered ${status}`, status);
         const payload = parse(divisionId, await readJson(response));
         return { modified: true, payload, etag: response.headers.get('ETag') };
-      }).catch((error: unknown) => {
+      }).catch((error: Error) => {
         throw error instanceof FeedError ? error : new FeedError(path, explain(error));
       });
     };

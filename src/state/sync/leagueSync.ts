@@ -51,9 +51,9 @@ export function createLeagueSync(parts: SyncParts, { announce, flush }: Outlets)
     },
 
     async clearCache() {
+      requests.discardAll();
       await hydrated;
       league.clear();
-      requests.discardAll();
       scheduler.fetchIfDue('now');
       await league.flush();
     },
