@@ -1,5 +1,6 @@
 import { clubOfRow } from './clubs';
 import { DIVISIONS } from './divisions';
+import { POINTS_FOR } from './fixtures';
 import type { DivisionData, DivisionId, Fixture, Scorer, StandingRow } from './types';
 
 /** Code-point order: the same on every phone, and far cheaper than `localeCompare` on Hermes. */
@@ -15,13 +16,13 @@ const byRecord = (a: StandingRow, b: StandingRow) =>
   compareText(clubOfRow(a).name, clubOfRow(b).name) ||
   compareText(a.clubId, b.clubId);
 
-function halvesOf(rows: readonly StandingRow[]): StandingRow[][] {
+function halvesOf<Row extends StandingRow>(rows: readonly Row[]): Row[][] {
   const official = [...rows].sort((a, b) => a.position - b.position || byRecord(a, b));
   return [official.slice(0, rows.length / 2), official.slice(rows.length / 2)];
 }
 
 /** The one ranking: tables, stats, projections and widget snapshots all pass through it. */
-export function rankTable(rows: readonly StandingRow[], isSplit: boolean): StandingRow[] {
+export function rankTable<Row extends StandingRow>(rows: readonly Row[], isSplit: boolean): Row[] {
   return (isSplit ? halvesOf(rows) : [[...rows]])
     .flatMap((group) => group.sort(byRecord))
     .map((row, index) => (row.position === index + 1 ? row : { ...row, position: index + 1 }));
@@ -59,5 +60,5 @@ export function assembleDivision(divisionId: DivisionId, content: FeedContent): 
 
 /** Points that results don't account for: negative for a deduction, positive for an award. */
 export function pointsAdjustment(row: StandingRow): number {
-  return row.points - (row.won * 3 + row.drawn);
+  return row.points - (row.won * POINTS_FOR.W + row.drawn * POINTS_FOR.D);
 }
