@@ -48,7 +48,20 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-explicit-any': 'error' },
   },
-  { files: ['src/**'], rules: { 'import/no-default-export': 'error' } },
+  {
+    files: ['src/**'],
+    rules: {
+      'import/no-default-export': 'error',
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['View', 'Text', 'Pressable'],
+          message: 'These ignore className. Use View, Text and Tap from shared/components/ui.',
+        },
+      ],
+    },
+  },
   {
     files: ['src/league/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'zustand*'] }] },

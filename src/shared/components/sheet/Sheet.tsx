@@ -1,0 +1,21 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+
+import { onFirstUse } from '@/shared/utils/onFirstUse';
+
+import type { SheetProps } from './OpenSheet';
+
+const OpenSheet = onFirstUse(async () => (await import('./OpenSheet')).OpenSheet);
+
+export function Sheet({ isOpen, ...sheet }: SheetProps & { isOpen: boolean }) {
+  const navigator = use(NavigationContainerRefContext);
+  const { onClose } = sheet;
+
+  // A widget's link must not land underneath a sheet that was left open.
+  useEffect(
+    () => (isOpen ? navigator?.addListener('state', onClose) : undefined),
+    [isOpen, navigator, onClose],
+  );
+
+  return isOpen ? <OpenSheet {...sheet} /> : null;
+}
