@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TablesScreen } from '@/features/tables/components/TablesScreen';
+import type { TabRoutes } from '@/shared/config/routes';
+
+import { Predictor, Settings, Stats } from './screens';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Tables" component={TablesScreen} />
+      <Tab.Screen name="Stats" component={Stats} />
+      <Tab.Screen name="Predictor" component={Predictor} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

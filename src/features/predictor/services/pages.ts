@@ -1,0 +1,43 @@
+import { remainingRounds, type Round } from '@/league/rounds';
+import { unpublishedRounds } from '@/league/season';
+import type { DivisionData } from '@/league/types';
+import { ukDateRange } from '@/shared/utils/ukTime';
+
+export interface PagerPage {
+  number: number;
+  title: string;
+  /** Null on the page that stands for the rounds not yet published. */
+  round: Round | null;
+}
+
+export function pagesOf(data: DivisionData) {
+  const { rounds, openingRound } = remainingRounds(data);
+  const pages = rounds.map((round): PagerPage => ({
+    number: round.number,
+    title: `Round ${round.number}`,
+    round,
+  }));
+  const unpublished = unpublishedRounds(data);
+  if (unpublished) {
+    const { first, last } = unpublished;
+    const title = first === last ? `Round ${last}` : `Rounds ${first}–${last}`;
+    pages.push({ number: first, title, round: null });
+  }
+  return { pages, openingRound: openingRound ?? unpublished?.first ?? 1 };
+}
+
+/** The round's page, or the next one if a refresh has finished that round. */
+export function pageIndexOf(pages: readonly PagerPage[], roundNumber: number): number {
+  const index = pages.findIndex(({ number }) => number >= roundNumber);
+  return index === -1 ? pages.length - 1 : index;
+}
+
+export function pageDates({ round }: PagerPage): string {
+  if (!round) return 'After the split';
+  return round.dates ? ukDateRange(round.dates.first, round.dates.last) : 'Date to be set';
+}
+
+export const fixturesOn = ({ round }: PagerPage) => round?.games.map((game) => game.fixture) ?? [];
+
+export const movedGamesOn = ({ round }: PagerPage) =>
+  round?.games.filter((game) => game.isRearranged || game.fixture.status === 'postponed') ?? [];

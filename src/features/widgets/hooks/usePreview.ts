@@ -1,0 +1,21 @@
+import { useFavouriteId, useLeague, useWidgets } from '@/providers/runtime';
+import type { WidgetSize } from '@/shared/api/widgetBridge';
+import { useNow } from '@/shared/hooks/useNow';
+
+import { buildCatalogue, buildSnapshots } from '../services/buildDocuments';
+import { resolveWidget, type ResolvedWidget } from '../services/lookup';
+
+export interface Preview {
+  size: WidgetSize;
+  widget: ResolvedWidget;
+  now: number;
+}
+
+/** Resolves a widget left at "App default", from the same documents that the bridge is given. */
+export function usePreview(): (size: WidgetSize) => Preview {
+  const now = useNow();
+  const defaults = useWidgets((widgets) => widgets.defaults);
+  const catalogue = buildCatalogue({ feedUrl: null, defaults, favouriteClubId: useFavouriteId() });
+  const snapshots = buildSnapshots(useLeague((league) => league.cached));
+  return (size) => ({ size, now, widget: resolveWidget(catalogue, snapshots, size, {}, now) });
+}
