@@ -25,6 +25,7 @@ const UNUSED_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'ACCESS_WIFI_STATE',
+  'FOREGROUND_SERVICE',
 ];
 
 function iosConfig(feedUrl: string | null): ExpoConfig['ios'] {

@@ -1,4 +1,4 @@
-/** What the widgets and the system's widget picker say. Prebuild hands these to the native code. */
+/** What the widgets say. Prebuild hands these to the native code. */
 export const WIDGET_WORDING = {
   updated: 'Updated',
   live: 'Live',
