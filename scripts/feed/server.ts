@@ -1,14 +1,12 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, RequestListener } from 'node:http';
 import { join } from 'node:path';
 
 import { DIVISION_IDS } from '@/league/types';
 import { FEED_FILES, feedPath } from '@/shared/api/feedFiles';
 
-const HOST = '127.0.0.1';
+import { listenOnLoopback } from '../loopback';
 
 /** Any web page may read this server, so it gives out the feed's files and nothing else. */
 const SERVED = new Set(
@@ -46,23 +44,13 @@ const refusal = ({ code }: NodeJS.ErrnoException): Answer => ({
   status: code === 'ENOENT' ? 404 : 500,
 });
 
-/** Serves a feed folder on loopback, reading each file afresh. Port 0 takes any free one. */
-export async function serveFeed(
-  folder: string,
-  port = 0,
-): Promise<{ url: string; close(): Promise<void> }> {
-  const server = createServer(async (request: IncomingMessage, response: ServerResponse) => {
+/** Answers from a feed folder, reading each file afresh. */
+export function answerFromFolder(folder: string): RequestListener {
+  return async (request, response) => {
     const { status, headers, body } = await answer(folder, request).catch(refusal);
     response.writeHead(status, { ...COMMON_HEADERS, ...headers }).end(body);
-  });
-  await once(server.listen(port, HOST), 'listening');
-
-  return {
-    url: `http://${HOST}:${(server.address() as AddressInfo).port}`,
-    close: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        server.closeAllConnections();
-      }),
   };
 }
+
+export const serveFeed = (folder: string, port = 0) =>
+  listenOnLoopback(answerFromFolder(folder), port);

@@ -10,16 +10,16 @@ import { useRuntimeEvents } from '@/providers/useRuntimeEvents';
 import { RenderFault } from '@/shared/components/feedback/RenderFault';
 import { ToastHost } from '@/shared/components/feedback/ToastHost';
 import { AppFrame } from '@/shared/components/layout/AppFrame';
-import { loadRestSoon } from '@/shared/utils/onFirstUse';
 import type { Runtime } from '@/state/types';
 
 import { holdLinks } from './links';
+import { loadLaterScreensSoon } from './loadLater';
 import { RootNavigator } from './RootNavigator';
 
 function Screens() {
   const onboarded = useSettings((settings) => settings.onboarded);
   const [hasFaulted, setFaulted] = useState(false);
-  useEffect(() => loadRestSoon(), []);
+  useEffect(() => loadLaterScreensSoon(), []);
   return (
     <ErrorBoundary FallbackComponent={RenderFault} onReset={() => setFaulted(true)}>
       {onboarded ? <RootNavigator skipOpeningLink={hasFaulted} /> : <OnboardingScreen />}

@@ -6,10 +6,15 @@ import type { RootRoutes } from '@/shared/config/routes';
 import { usePalette, useScheme } from '@/shared/styles/theme';
 
 import { createLinking, TABLES_STATE } from './links';
-import { Favourite, Team, Widgets, WidgetTeam } from './screens';
+import { laterScreen } from './loadLater';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+const Team = laterScreen('Team');
+const Favourite = laterScreen('Favourite');
+const Widgets = laterScreen('Widgets');
+const WidgetTeam = laterScreen('WidgetTeam');
+
 const DOCUMENT_TITLE = { enabled: false };
 
 /** After a render fault the opening link is skipped, since it may lead straight back to it. */

@@ -3,10 +3,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TablesScreen } from '@/features/tables/components/TablesScreen';
 import type { TabRoutes } from '@/shared/config/routes';
 
-import { Predictor, Settings, Stats } from './screens';
+import { laterScreen } from './loadLater';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+const Stats = laterScreen('Stats');
+const Predictor = laterScreen('Predictor');
+const Settings = laterScreen('Settings');
 
 export function TabNavigator() {
   return (

@@ -1,4 +1,4 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useRoute, type RouteProp } from '@react-navigation/native';
 
 import { clubInTable } from '@/league/clubs';
 import { DIVISIONS } from '@/league/divisions';
@@ -18,8 +18,8 @@ import type { RootRoutes } from '@/shared/config/routes';
 import { ClubBanner } from './ClubBanner';
 import { ClubSeason } from './ClubSeason';
 
-export function TeamScreen({ route }: NativeStackScreenProps<RootRoutes, 'Team'>) {
-  const { clubId } = route.params;
+export function TeamScreen() {
+  const { clubId } = useRoute<RouteProp<RootRoutes, 'Team'>>().params;
   const divisionId = useDivisionOf(clubId);
   const data = useDivisionData(divisionId);
   const row = data?.standings.find((each) => each.clubId === clubId);

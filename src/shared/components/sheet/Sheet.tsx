@@ -1,11 +1,7 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 
-import { onFirstUse } from '@/shared/utils/onFirstUse';
-
-import type { SheetProps } from './OpenSheet';
-
-const OpenSheet = onFirstUse(async () => (await import('./OpenSheet')).OpenSheet);
+import { OpenSheet, type SheetProps } from './OpenSheet';
 
 export function Sheet({ isOpen, ...sheet }: SheetProps & { isOpen: boolean }) {
   const navigator = use(NavigationContainerRefContext);
