@@ -24,7 +24,7 @@ async function cellsOf(club: Club): Promise<string[]> {
   return Object.values(GROUNDS).map((groundOf, block) => {
     const row = block * DIVISION_IDS.length + DIVISION_IDS.indexOf(club.divisionId);
     return `<g transform="translate(${column * CELL.width} ${row * CELL.height})">
-      <rect width="${COLUMNS * CELL.width}" height="${CELL.height}" fill="${groundOf(club)}"/>
+      <rect width="${CELL.width}" height="${CELL.height}" fill="${groundOf(club)}"/>
       ${picture(large, 8, 10, 96)}${picture(small, 32, 117, 14)}${picture(small, 56, 112, 24)}
     </g>`;
   });

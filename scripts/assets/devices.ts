@@ -13,7 +13,7 @@ const squares = (xs: number[], y: number) => shape(xs.map((x) => `M${x} ${y}h15v
 const wave = (y: number) => line(`M-52.5 ${y}q7.5 7 15 0${'t15 0'.repeat(6)}`, 6.5);
 
 const KIT_PATTERNS: Record<Exclude<KitPattern, 'plain'>, string> = {
-  hoops: across([5, 25, 45], 10),
+  hoops: across([5.25, 26.25, 47.25], 10.5),
   'thin-hoops': across([2.25, 11.25, 20.25, 29.25, 38.25, 47.25], 4.5),
   stripes: down([-22, 0, 22], 11),
   sleeves: shape('M-48 0H-25Q-15 24-22 64H-48ZM48 0H25Q15 24 22 64H48Z'),
@@ -22,14 +22,14 @@ const KIT_PATTERNS: Record<Exclude<KitPattern, 'plain'>, string> = {
 };
 
 const TRIMS = {
-  battlements: shape('M-48 15H-19V25H-7V15H7V25H19V15H48V64H-48Z'),
-  border: line('M-24 11H24C23 23 14 33 0 40-14 33-23 23-24 11Z', 5.5),
+  battlements: line('M-48 26H-22V15H-7.5V26H7.5V15H22V26H48', 7.5),
   chequers: squares([-37.5, -7.5, 22.5], 0) + squares([-22.5, 7.5], 15) + squares([-7.5], 30),
   chevron: line('M-40 49 0 16 40 49', 12),
-  pale: down([0], 21),
+  lozenges: shape([-20, 0, 20].map((x) => `M${x} 6l10 14-10 14-10-14z`).join('')),
+  pale: down([0], 17) + down([-14, 14], 3.5),
   peaks: shape('M-48 44-19 17-10 26 6 10 48 52V64H-48Z'),
   quarters: shape('M0 0H48V23H-48V64H0Z'),
-  ring: line('M0 11a12 12 0 0 0 0 24 12 12 0 0 0 0-24Z', 7),
+  rays: shape('M0 56-36 0H-20ZM0 56-7 0H7ZM0 56 20 0H36Z'),
   saltire: line('M-42-5 42 51M42-5-42 51', 9),
   sash: line('M36-7-34 49', 15),
   star: shape(
@@ -43,7 +43,7 @@ const TRIM_OF: Record<string, keyof typeof TRIMS> = {
   aberdeen: 'waves',
   dundee: 'sash',
   'dundee-united': 'quarters',
-  falkirk: 'ring',
+  falkirk: 'lozenges',
   hearts: 'battlements',
   rangers: 'chevron',
   'st-johnstone': 'saltire',
@@ -55,7 +55,7 @@ const TRIM_OF: Record<string, keyof typeof TRIMS> = {
   stenhousemuir: 'quarters',
 
   'cove-rangers': 'waves',
-  'east-kilbride': 'ring',
+  'east-kilbride': 'lozenges',
   montrose: 'quarters',
   peterhead: 'pale',
   'queen-of-the-south': 'chequers',
@@ -68,7 +68,7 @@ const TRIM_OF: Record<string, keyof typeof TRIMS> = {
   'kelty-hearts': 'star',
   spartans: 'chevron',
   'stirling-albion': 'saltire',
-  stranraer: 'border',
+  stranraer: 'rays',
 };
 
 /** The kit's own pattern, or for a plain kit the trim that tells it from its neighbours. */

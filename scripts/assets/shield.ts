@@ -1,9 +1,13 @@
+import { colord, extend } from 'colord';
+import a11y from 'colord/plugins/a11y';
+
 import type { Club, Kit } from '@/league/clubs';
 import { PALETTES } from '@/shared/styles/palette';
 
-import { contrast } from './contrast';
 import { deviceOf } from './devices';
 import { inkBox, svg } from './render';
+
+extend([a11y]);
 
 const WHITE = PALETTES.dark.ink;
 const BLACK = PALETTES.dark.page;
@@ -20,20 +24,20 @@ const CUTS = {
     chief: 38,
     rule: 1.6,
     type: 23,
-    room: 62,
-    shade: 0.1,
+    room: 58,
+    shade: 0.07,
   },
-  small: { keyline: 2, rim: 4.7, piping: 4.7, chief: 41.3, rule: 0, type: 30, room: 69, shade: 0 },
+  small: { keyline: 2, rim: 4.4, piping: 5.7, chief: 41.3, rule: 0, type: 30, room: 66, shade: 0 },
 };
 export type Cut = keyof typeof CUTS;
 
 /** The kit's second colour where it can be read on the first, otherwise white or black. */
 export function codeColour({ primary, secondary }: Kit): string {
-  return [secondary, WHITE].find((colour) => contrast(colour, primary) >= 4.5) ?? BLACK;
+  return [secondary, WHITE].find((colour) => colord(colour).isReadable(primary)) ?? BLACK;
 }
 
 const darkerOf = ({ primary, secondary }: Kit) =>
-  contrast(primary, WHITE) > contrast(secondary, WHITE) ? primary : secondary;
+  colord(primary).luminance() < colord(secondary).luminance() ? primary : secondary;
 
 function lettering({ code, kit }: Club, cut: Cut): string {
   const { type, room, chief } = CUTS[cut];
