@@ -29,14 +29,17 @@ export const MATCH_DAY_LABELS: Record<MatchDay, string> = {
   finished: 'Finished',
 };
 
-function keyOf<Key extends string>(labels: Record<Key, string>, fallback: NoInfer<Key>) {
-  return v.fallback(v.picklist(Object.keys(labels) as Key[]), fallback);
+export const keysOf = <Key extends string>(labels: Record<Key, string>) =>
+  Object.keys(labels) as Key[];
+
+function oneOf<Key extends string>(labels: Record<Key, string>, fallback: NoInfer<Key>) {
+  return v.fallback(v.picklist(keysOf(labels)), fallback);
 }
 
 const scenarioSchema = v.object({
-  fault: keyOf(FAULT_LABELS, 'none'),
-  stage: keyOf(STAGE_LABELS, 'midSeason'),
-  matchDay: keyOf(MATCH_DAY_LABELS, 'upcoming'),
+  fault: oneOf(FAULT_LABELS, 'none'),
+  stage: oneOf(STAGE_LABELS, 'midSeason'),
+  matchDay: oneOf(MATCH_DAY_LABELS, 'upcoming'),
 });
 
 export type Scenario = v.InferOutput<typeof scenarioSchema>;

@@ -1,0 +1,3 @@
+const { dirname } = require('node:path');
+
+module.exports = { ...require('../metro.config'), watchFolders: [dirname(__dirname)] };
