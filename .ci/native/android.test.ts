@@ -87,6 +87,15 @@ test("the widgets' layouts hold only what RemoteViews allows", () => {
   assert.deepEqual(missing(tags, allowed), []);
 });
 
+test('a view and its twin in another colour are always in the same layouts', () => {
+  const layouts = filesIn(`${RES}/layout`, '.xml');
+  const holding = (id) => layouts.filter((file) => read(file).includes(`"@+id/${id}"`));
+  for (const pair of captures(kotlin, /setTwinText\((R\.id\.\w+, R\.id\.\w+)/g)) {
+    const [usual, twin] = captures(pair, /R\.id\.(\w+)/g);
+    assert.deepEqual(holding(twin), holding(usual));
+  }
+});
+
 test('every view has a width and a height, of its own or from its style', async () => {
   const styles = [];
   for (const file of filesIn(`${RES}/values`, 'styles.xml')) {
