@@ -67,9 +67,21 @@ test('a 304 renews the time', async () => {
   expect(app.widget().table).toMatchObject({ updatedAt: Date.now(), stale: false });
 });
 
+test('it fetches although the app was offline when it was suspended', async () => {
+  const app = await coldStart({ hoursLater: 25 });
+  app.setOnline(false);
+  expect(await app.runTask()).toBe(BackgroundTaskResult.Success);
+  expect(app.widget().table).toMatchObject({ updatedAt: Date.now(), stale: false });
+});
+
+function goOffline(app) {
+  app.setOnline(false);
+  app.feed.intercept = () => Promise.reject(new TypeError('Network request failed'));
+}
+
 test.each([
   ['a failure', (app) => app.feed.fail()],
-  ['being offline', (app) => app.setOnline(false)],
+  ['being offline', goOffline],
 ])('%s leaves the last table up, redrawn as stale', async (_, breakFeed) => {
   const app = await coldStart({ hoursLater: 25 });
   await wait();
