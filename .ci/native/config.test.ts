@@ -20,6 +20,14 @@ for (const [command, FEED_URL] of [
   });
 }
 
+test('reading the config with no Apple team prints no warning', () => {
+  const { status, stderr } = spawnSync('node_modules/.bin/expo', ['config'], {
+    env: { ...process.env, APPLE_TEAM_ID: '' },
+    encoding: 'utf8',
+  });
+  assert.deepEqual({ status, stderr }, { status: 0, stderr: '' });
+});
+
 test('the config that ships in the app holds the feed, and no path of this machine', () => {
   const config = run('npx', 'expo', 'config', '--type', 'public', '--json');
   assert.equal(JSON.parse(config).extra.feedUrl, process.env.FEED_URL);

@@ -7,7 +7,7 @@ import {
   type ModPlatform,
 } from 'expo/config-plugins';
 
-import { APP_GROUP } from '../identity';
+import { APP_GROUP, APPLE_TEAM_ID } from '../identity';
 import { fromExpoRoot, inRepository } from '../paths';
 import { writeFiles, type Files } from '../writeFiles';
 import { androidFiles } from './androidFiles';
@@ -41,19 +41,35 @@ const withOnlyProcessingMode: ConfigPlugin = (config) =>
     return mod;
   });
 
+const NO_TEAM =
+  'APPLE_TEAM_ID is not set, and the iOS widgets need it. Set it and run `npx expo prebuild` ' +
+  'again, or leave iOS out with `--platform android`.';
+
+/**
+ * With no team, apple-targets warns whenever the config is read, even for a browser. A mod runs
+ * only when its platform is prebuilt, so this one objects only when the team matters.
+ */
+const withExtension: ConfigPlugin = (config) => {
+  if (!APPLE_TEAM_ID) {
+    return withDangerousMod(config, ['ios', () => Promise.reject(new Error(NO_TEAM))]);
+  }
+  const { plugins = [] } = config;
+  config.plugins = [...plugins, ['@bacons/apple-targets', { root: fromExpoRoot('targets') }]];
+  return config;
+};
+
 /**
  * Adds the iOS extension, and gives both platforms' widgets the app's colours, sizes, badges and
  * clubs. Android's receivers are in the module's own manifest, which Gradle merges.
  */
 export const withWidgets: ConfigPlugin<{ feedUrl: string | null }> = (config, { feedUrl }) => {
-  const { ios, plugins = [] } = config;
+  const { ios } = config;
   config.ios = {
     ...ios,
     entitlements: { ...ios?.entitlements, 'com.apple.security.application-groups': [APP_GROUP] },
     infoPlist: { ...ios?.infoPlist, StramashAppGroup: APP_GROUP },
   };
-  config.plugins = [...plugins, ['@bacons/apple-targets', { root: fromExpoRoot('targets') }]];
-  config = withOnlyProcessingMode(config);
+  config = withOnlyProcessingMode(withExtension(config));
   config = withGenerated(config, {
     platform: 'ios',
     folder: IOS_FOLDER,
