@@ -19,7 +19,7 @@ export const STAGE_LABELS: Record<Stage, string> = {
   beforeSeason: 'Pre-season',
   midSeason: 'Mid-season',
   awaitingSplit: 'At the split',
-  afterSplit: 'After the split',
+  afterSplit: 'Post-split',
   finished: 'Season over',
 };
 
