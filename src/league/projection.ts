@@ -6,7 +6,6 @@ import type { DivisionData, Fixture, Outcome, Picks, StandingRow } from './types
 export interface ProjectedRow extends StandingRow {
   /** Places gained against the current table. */
   movement: number;
-  pointsGained: number;
 }
 
 export interface CountedPick {
@@ -50,7 +49,6 @@ export function projectTable(data: DivisionData, picks: Picks): ProjectedRow[] {
   return rankTable([...rows.values()], data.isSplit).map(({ current, ...row }) => ({
     ...row,
     movement: current.position - row.position,
-    pointsGained: row.points - current.points,
   }));
 }
 
