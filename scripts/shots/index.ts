@@ -6,7 +6,6 @@ import { SCENES } from './scenes';
 import { stageScene } from './stageScene';
 
 const HEIGHTS: Record<string, number> = { 320: 568, 390: 844, 430: 932 };
-const SETTLE_MS = 1300;
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
@@ -22,8 +21,9 @@ async function shootAll(width: string, colorScheme: 'dark' | 'light') {
   for (const [name, scene] of wanted) {
     const viewport = { width: Number(width), height: scene.height ?? HEIGHTS[width] ?? 1024 };
     const page = await rig.newPhone({ viewport, colorScheme, deviceScaleFactor: 2 });
+
     await stageScene(scene, page, rig.feed);
-    await page.waitForTimeout(SETTLE_MS);
+
     await page.screenshot({ path: `shots/${width}/${name}-${colorScheme}.png` });
     await page.close();
   }

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 
 import type { MatchDay, Stage } from '../../dev/sample/sampleFeed';
-import { button, drag, pullDown, setSignal, tableRows, targetsInView } from '../browser/fan';
+import {
+  button,
+  drag,
+  openTab,
+  pullDown,
+  setSignal,
+  tableRows,
+  targetsInView,
+} from '../browser/fan';
 import type { StagedFeed } from '../browser/stagedFeed';
 
 type Step = (page: Page, feed: StagedFeed) => unknown;
@@ -76,6 +84,14 @@ export const SCENES: Record<string, Scene> = {
   'team-before-season': { path: '/team/motherwell', stage: 'beforeSeason', height: 1100 },
   'team-empty': { path: '/team/airdrieonians', before: offline },
   settings: { path: '/settings', height: 1050 },
+  'settings-clear-cache': {
+    path: '/',
+    async after(page) {
+      await tableRows(page).first().waitFor();
+      await openTab(page, 'Settings');
+      await button(page, 'Clear cache').tap();
+    },
+  },
   'settings-favourite': { path: '/settings/favourite' },
   widgets: { path: '/settings/widgets', height: 1600 },
   'widgets-long-names': {

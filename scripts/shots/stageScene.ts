@@ -6,6 +6,9 @@ import type { Scene } from './scenes';
 
 export const SATURDAY_AFTERNOON = Date.parse('2027-01-09T16:20:00Z');
 
+/** Outlasts the longest animation. */
+const SETTLE_MS = 1300;
+
 export async function stageScene(scene: Scene, page: Page, feed: StagedFeed): Promise<void> {
   const { stage, matchDay, favourite = 'hearts' } = scene;
   feed.reset();
@@ -17,4 +20,5 @@ export async function stageScene(scene: Scene, page: Page, feed: StagedFeed): Pr
   await page.goto(scene.path);
   await page.getByRole('heading').first().waitFor();
   await scene.after?.(page, feed);
+  await page.waitForTimeout(SETTLE_MS);
 }

@@ -5,6 +5,7 @@ import { useRuntime } from '@/providers/runtime';
 import type { RootRoutes } from '@/shared/config/routes';
 import { usePalette, useScheme } from '@/shared/styles/theme';
 
+import { screenLayout, STACK_OPTIONS } from './coveredScreens';
 import { createLinking, TABLES_STATE } from './links';
 import { laterScreen } from './loadLater';
 import { TabNavigator } from './TabNavigator';
@@ -31,7 +32,7 @@ export function RootNavigator({ skipOpeningLink }: { skipOpeningLink: boolean })
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS} screenLayout={screenLayout}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Team" component={Team} getId={({ params }) => params.clubId} />
         <Stack.Screen name="Favourite" component={Favourite} />

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TablesScreen } from '@/features/tables/components/TablesScreen';
 import type { TabRoutes } from '@/shared/config/routes';
 
+import { screenLayout } from './coveredScreens';
 import { laterScreen } from './loadLater';
 import { TabBar } from './TabBar';
 
@@ -13,7 +14,11 @@ const Settings = laterScreen('Settings');
 
 export function TabNavigator() {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={screenLayout}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Tables" component={TablesScreen} />
       <Tab.Screen name="Stats" component={Stats} />
       <Tab.Screen name="Predictor" component={Predictor} />

@@ -35,8 +35,8 @@ export type Palette = Record<ColourToken, string>;
 const light: Palette = {
   page: '#F4F5F0',
   card: '#FFFFFF',
-  raised: '#EBEDE5',
-  line: '#E0E3D9',
+  raised: '#E6E9DF',
+  line: '#DFE2D8',
   bar: '#FFFFFF',
   scrim: '#00000099',
   ink: '#121217',

@@ -28,8 +28,7 @@ export function OnboardingScreen() {
     <View className="gap-2 pt-4">
       <PageTitle>Who do you follow?</PageTitle>
       <Text size="md" tone="muted">
-        Welcome. Pick your club and we’ll open on its table and keep it in view. You can change it
-        any time.
+        Welcome! Pick your club, and we’ll open on its table. You can change it later.
       </Text>
     </View>
   );

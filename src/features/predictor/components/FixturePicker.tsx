@@ -19,12 +19,10 @@ function Caption({ game: { fixture, isRearranged } }: { game: RoundGame }) {
     return (
       <>
         <LiveMark />
-        <Text size="xs" weight="bold">
-          {scoreline(fixture)}
-        </Text>
+
         <Icon name="lock-closed-outline" size={12} tone="muted" />
         <Text size="xs" tone="muted">
-          Locked
+          Picks are locked
         </Text>
       </>
     );
@@ -66,7 +64,7 @@ export function FixturePicker({ game, standings }: Props) {
         <ClubTarget {...target('H')} club={home} isNarrow={isNarrow} isStacked={isStacked} />
         <DrawTarget
           {...target('D')}
-          label={`Draw, ${home.name} v ${away.name}`}
+          label={`${isLive(fixture) ? `Live, ${scoreline(fixture)}` : 'Draw'}, ${home.name} v ${away.name}`}
           isStacked={isStacked}
         />
         <ClubTarget {...target('A')} club={away} isNarrow={isNarrow} isStacked={isStacked} />

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from 'react';
 import type { ClubIdentity } from '@/league/clubs';
 import { isLive } from '@/league/fixtures';
 import type { Fixture, Outcome } from '@/league/types';
-import { ordinal } from '@/league/wording';
+import { ordinal, scoreline } from '@/league/wording';
 import { useRuntime } from '@/providers/runtime';
 import { Badge } from '@/shared/components/league/Badge';
 import { Tap } from '@/shared/components/ui/Tap';
@@ -48,10 +48,16 @@ export function DrawTarget({
 }: Choice & { label: string; isStacked: boolean }) {
   const edges = isStacked ? 'border-t border-b' : 'border-r border-l';
   return (
-    <Target {...target} className={`justify-center border-line px-2.5 ${edges}`}>
-      <Text size="xs" weight="semibold" tone={target.isPicked ? 'onlime' : 'muted'}>
-        Draw
-      </Text>
+    <Target {...target} className={`min-w-13 justify-center border-line px-1 ${edges}`}>
+      {isLive(target.fixture) ? (
+        <Text size="md" weight="extrabold" tone={target.isPicked ? 'onlime' : 'accent'}>
+          {scoreline(target.fixture)}
+        </Text>
+      ) : (
+        <Text size="xs" weight="semibold" tone={target.isPicked ? 'onlime' : 'muted'}>
+          Draw
+        </Text>
+      )}
     </Target>
   );
 }
@@ -62,6 +68,7 @@ export function ClubTarget({ club, isNarrow, isStacked, ...choice }: ClubTargetP
   const { position = 0, movement = 0 } =
     useProjection().find((row) => row.clubId === club.id) ?? {};
   const moved = describeMovement(movement);
+  const arrow = movement === 0 ? '' : ` ${moved.text}`;
   const side = choice.outcome === 'H' ? 'Home' : 'Away';
   const isMirrored = side === 'Away' && !isStacked;
   const onFill = choice.isPicked ? 'onlime' : undefined;
@@ -69,7 +76,7 @@ export function ClubTarget({ club, isNarrow, isStacked, ...choice }: ClubTargetP
   return (
     <Target
       {...choice}
-      label={`${side}, ${club.name} to win. Projected ${ordinal(position)}, ${moved.spoken}`}
+      label={`Win for ${club.shortName}, ${side}. ${ordinal(position)}${arrow} as projected`}
       className={`gap-1.5 ${isNarrow ? 'px-1.5' : 'px-2'} ${isStacked ? '' : 'flex-1'} ${isMirrored ? 'flex-row-reverse' : 'flex-row'}`}
     >
       <Badge club={club} size={isNarrow ? 18 : 24} />
@@ -86,7 +93,7 @@ export function ClubTarget({ club, isNarrow, isStacked, ...choice }: ClubTargetP
           {`${side}${isNarrow ? '' : ' ·'} ${ordinal(position)}`}
           {movement !== 0 && (
             <Text size="xs" weight="bold" tone={onFill ?? moved.tone}>
-              {` ${moved.text}`}
+              {arrow}
             </Text>
           )}
         </Text>

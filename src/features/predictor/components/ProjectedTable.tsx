@@ -30,7 +30,7 @@ export function ProjectedTable({ data }: { data: DivisionData }) {
   return (
     <Section icon="podium-outline" title="Projected table">
       <Text size="xs" tone="muted">
-        A pick adds a game and its points. Goal difference stays as it is.
+        Picks add points. Goal difference stays as it is.
       </Text>
       <View>
         <TableHead columns={COLUMNS} />

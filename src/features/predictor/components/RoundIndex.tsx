@@ -39,7 +39,7 @@ export function RoundIndex({ divisionId, pages, current, onChoose }: Props) {
             return (
               <Tap
                 key={page.number}
-                aria-label={`${page.title}, ${picked} of ${open.length} picked`}
+                aria-label={`${page.title}, ${picked}/${open.length} picked`}
                 className="w-[20%] p-1"
                 onPress={() => onChoose(page.number)}
               >
@@ -50,7 +50,7 @@ export function RoundIndex({ divisionId, pages, current, onChoose }: Props) {
                     {page.number}
                   </Text>
                   <Text size="xs" tone={isCurrent ? 'onlime' : picked > 0 ? 'accent' : 'muted'}>
-                    {picked}/{open.length}
+                    {`${picked}/${open.length}`}
                   </Text>
                 </View>
               </Tap>

@@ -36,7 +36,7 @@ export function RoundStepper({ divisionId, pages, page, onTurn }: Props) {
     <Card className="flex-row items-center">
       <IconButton icon="chevron-back" label="Previous round" {...step(-1)} />
       <Tap
-        aria-label={`${[page.title, progress, flag].filter(Boolean).join(', ')}. Choose a round`}
+        aria-label={`${[page.title, flag, progress].filter(Boolean).join(', ')}. Choose a round`}
         className="flex-1 items-center py-1.5"
         onPress={() => setIndexOpen(true)}
       >

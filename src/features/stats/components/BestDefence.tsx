@@ -20,12 +20,12 @@ export function BestDefence({ data }: { data: DivisionData }) {
       <Card testID="best-defence">
         {rows.map((row, index) => {
           const club = clubOfRow(row);
-          const detail = `${row.goalsAgainst} conceded in ${counted(row.played, 'game')}`;
+          const detail = `Conceded in ${counted(row.played, 'game')}`;
           return (
             <ClubLink
               key={club.id}
               clubId={club.id}
-              aria-label={`${club.name}, ${detail}`}
+              aria-label={`${club.name}. ${detail}: ${row.goalsAgainst}`}
               className={dividerAbove(index)}
             >
               <ListRow

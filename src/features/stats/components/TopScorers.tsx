@@ -1,7 +1,7 @@
 import { clubInTable } from '@/league/clubs';
 import { topScorers } from '@/league/divisionStats';
 import type { DivisionData } from '@/league/types';
-import { counted, ordinal } from '@/league/wording';
+import { counted } from '@/league/wording';
 import { Message } from '@/shared/components/feedback/Message';
 import { Section } from '@/shared/components/layout/Section';
 import { Badge } from '@/shared/components/league/Badge';
@@ -32,7 +32,7 @@ export function TopScorers({ data }: { data: DivisionData }) {
               key={index}
               clubId={clubId}
               testID="scorer"
-              aria-label={`${isShared ? 'Joint ' : ''}${ordinal(rank)}, ${playerName}, ${club.name}, ${counted(goals, 'goal')}`}
+              aria-label={`${isShared ? 'Joint number' : 'Number'} ${rank}, ${playerName}, ${club.shortName}, ${counted(goals, 'goal')}`}
               className={`flex-row items-center gap-2.5 py-2.5 pr-4 pl-2 ${dividerAbove(index)}`}
             >
               <Text
@@ -44,12 +44,14 @@ export function TopScorers({ data }: { data: DivisionData }) {
               </Text>
               <Badge club={club} size={24} />
               <View className="flex-1 gap-1.5">
-                <Text weight="semibold">
-                  {`${playerName}  `}
+                <View className="flex-row flex-wrap items-baseline gap-x-2">
+                  <Text weight="semibold" className="shrink">
+                    {playerName}
+                  </Text>
                   <Text size="xs" tone="muted">
                     {club.shortName}
                   </Text>
-                </Text>
+                </View>
                 <Bar value={goals} max={most} />
               </View>
               <Text size="lg" weight="extrabold" tabular className="min-w-7 text-right">

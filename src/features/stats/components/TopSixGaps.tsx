@@ -1,7 +1,7 @@
 import { clubOfRow } from '@/league/clubs';
 import { topSixGaps } from '@/league/divisionStats';
 import type { DivisionData } from '@/league/types';
-import { counted, ordinal } from '@/league/wording';
+import { counted } from '@/league/wording';
 import { Section } from '@/shared/components/layout/Section';
 import { Badge } from '@/shared/components/league/Badge';
 import { ClubLink } from '@/shared/components/league/ClubLink';
@@ -23,7 +23,7 @@ export function TopSixGaps({ data }: { data: DivisionData }) {
             <View key={row.position} className="pr-4 pl-2">
               <ClubLink
                 clubId={club.id}
-                aria-label={`${ordinal(row.position)}, ${club.name}, ${counted(row.points, 'point')}`}
+                aria-label={`Position ${row.position}, ${club.shortName}, ${counted(row.points, 'point')}`}
                 className="min-h-11 flex-row items-center gap-2.5"
               >
                 <Text weight="bold" tone="muted" className="min-w-8 text-center">

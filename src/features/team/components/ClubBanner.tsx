@@ -26,7 +26,7 @@ export function ClubBanner({ club, standing }: Props) {
   const { isNarrow, isStacked } = useRoom();
   const isFavourite = useFavouriteId() === club.id;
   const update = useSettings((settings) => settings.update);
-  const { gradient, trim, text } = kitColours(club.kit);
+  const { gradient, text } = kitColours(club.kit);
   const ink = { color: text };
 
   return (
@@ -50,7 +50,7 @@ export function ClubBanner({ club, standing }: Props) {
           {positionMeaning(standing.data, standing.row)}
         </Text>
       )}
-      <View className="h-1" style={{ backgroundColor: trim }} />
+
       <View className="absolute top-1 right-1">
         <IconButton
           icon={isFavourite ? 'star' : 'star-outline'}

@@ -26,11 +26,12 @@ function MatchRow({ data, match, index, spoken, children }: RowProps) {
   const { fixture, isHome, opponentId } = match;
   const opponent = clubInTable(data.standings, opponentId);
   const date = fixture.status === 'postponed' ? 'Date to be set' : ukDate(fixture.kickoff);
+  const lead = fixture.status === 'finished' ? `${RESULT_WORD[match.result]} against` : 'Against';
   const detail = `${isHome ? 'Home' : 'Away'} · ${date}`;
   return (
     <ClubLink
       clubId={opponentId}
-      aria-label={`${opponent.name}, ${detail}, ${spoken}`}
+      aria-label={`${lead} ${opponent.shortName}, ${detail}, ${spoken}`}
       className={dividerAbove(index)}
     >
       <ListRow
@@ -109,7 +110,7 @@ export function MatchLists({
                   data={data}
                   match={match}
                   index={index}
-                  spoken={`${RESULT_WORD[match.result]} ${score}`}
+                  spoken={`${score} ${match.result}`}
                 >
                   <Text size="md" weight="bold" tabular>
                     {score}

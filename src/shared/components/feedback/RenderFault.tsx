@@ -9,7 +9,7 @@ export function RenderFault({ resetErrorBoundary }: FallbackProps) {
       icon="warning-outline"
       tint="warn"
       title="Something went wrong"
-      detail="Your picks, settings and saved tables are safe."
+      detail="Your picks and settings are safe."
     >
       <Button label="Back to Tables" onPress={() => resetErrorBoundary()} />
     </Message>

@@ -30,6 +30,10 @@ const GAP = 8;
 /** Fits "Stenhousemuir". */
 const NARROWEST_TILE = 96;
 
+/** Includes the name on the tile, which is what a fan using voice control will say. */
+const spokenName = ({ name, shortName }: ClubIdentity) =>
+  ` ${name} `.includes(` ${shortName} `) ? name : `${shortName}, ${name}`;
+
 export function ClubGrid({ groups, chosenId, onChoose, header }: Props) {
   const { appWidth, gutter, fontScale } = useRoom();
   const span = appWidth - gutter * 2 + GAP;
@@ -44,7 +48,7 @@ export function ClubGrid({ groups, chosenId, onChoose, header }: Props) {
           return (
             <Tap
               key={club.id}
-              aria-label={isChosen ? `${club.name}, chosen` : club.name}
+              aria-label={isChosen ? `${spokenName(club)}, chosen` : spokenName(club)}
               className={`items-center gap-1.5 rounded-lg border py-3 ${isChosen ? 'border-accent bg-accent-tint' : 'border-line bg-card'}`}
               style={tile}
               onPress={() => {

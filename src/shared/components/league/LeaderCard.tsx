@@ -1,7 +1,7 @@
 import { clubOfRow } from '@/league/clubs';
 import { isSeasonOver } from '@/league/season';
 import type { DivisionData } from '@/league/types';
-import { counted, margin } from '@/league/wording';
+import { margin } from '@/league/wording';
 
 import { Pill } from '../ui/Pill';
 import { Text } from '../ui/Text';
@@ -20,7 +20,7 @@ export function LeaderCard({ data }: { data: DivisionData }) {
   return (
     <ClubLink
       clubId={club.id}
-      aria-label={`${title}: ${club.name}, ${counted(leader.points, 'point')}. ${lead}`}
+      aria-label={`${title}: ${club.shortName}. ${lead}. ${leader.points} Pts`}
       className="flex-row items-center gap-3 overflow-hidden rounded-lg border border-zone-top bg-card p-4"
     >
       <Wash direction="across" />

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Modal, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,10 +52,20 @@ function Handle() {
 }
 
 export function OpenSheet({ title, onClose, children }: SheetProps) {
-  const [sheet, setSheet] = useState<BottomSheet | null>(null);
+  const sheet = useRef<BottomSheet>(null);
+  const [isLeaving, setLeaving] = useState(false);
   const insets = useSafeAreaInsets();
   const marginHorizontal = (useWindowDimensions().width - useRoom().appWidth) / 2;
-  const dismiss = () => sheet?.forceClose();
+  const dismiss = () => setLeaving(true);
+  const finishLeaving = useEffectEvent(onClose);
+
+  // The library can drop a close that comes while the sheet is still opening, so we time the exit.
+  useEffect(() => {
+    if (!isLeaving) return;
+    sheet.current?.forceClose();
+    const timer = setTimeout(() => finishLeaving(), SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [isLeaving]);
 
   // The modal gives the sheet Android's back button and a screen reader's whole attention.
   return (
@@ -69,7 +79,7 @@ export function OpenSheet({ title, onClose, children }: SheetProps) {
       <ThemeScope scheme={useScheme()}>
         <GestureHandlerRootView>
           <BottomSheet
-            ref={setSheet}
+            ref={sheet}
             enablePanDownToClose
             accessible={false}
             accessibilityRole="none"

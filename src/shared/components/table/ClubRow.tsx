@@ -1,3 +1,5 @@
+import { Platform, type ViewProps } from 'react-native';
+
 import { clubOfRow } from '@/league/clubs';
 import { splitLineAfter } from '@/league/divisions';
 import type { ClubMatch } from '@/league/fixtures';
@@ -22,6 +24,13 @@ export interface LiveLine {
   spoken: string;
   result: ClubMatch['result'];
 }
+
+// On a phone the row is one button. A browser's button must be named by exactly the text that it
+// shows, so there the sentence labels a group, and the club's name is the button.
+const ROLES: Record<'row' | 'name', Pick<ViewProps, 'role' | 'tabIndex'>> = Platform.select({
+  web: { row: { role: 'group', tabIndex: -1 }, name: { role: 'button' } },
+  default: { row: {}, name: {} },
+});
 
 interface Props<Row> {
   row: Row;
@@ -51,7 +60,7 @@ export function ClubRow<Row extends StandingRow>({
     isFavourite && 'your favourite',
     ...columns.map((column) => column.spoken(row)),
     adjustment,
-    zone && `${zone.label.toLowerCase()} place`,
+    zone && `zone: ${zone.label}`,
     live?.spoken,
   ];
 
@@ -63,6 +72,7 @@ export function ClubRow<Row extends StandingRow>({
         <ClubLink
           clubId={row.clubId}
           testID={testID}
+          {...ROLES.row}
           aria-label={sentence.filter(Boolean).join(', ')}
           className={`min-h-11 flex-row items-center px-1 py-1 ${fit.isStacked ? 'flex-wrap' : ''}`}
         >
@@ -79,7 +89,7 @@ export function ClubRow<Row extends StandingRow>({
             </Text>
             <Badge club={club} size={fit.badgeSize} />
             <View className="flex-1 pl-2">
-              <View className="flex-row">
+              <View className="flex-row" {...ROLES.name}>
                 <Text
                   size={fit.textSize}
                   weight={isFavourite ? 'bold' : 'semibold'}

@@ -22,7 +22,7 @@ export function Button({ label, icon, look = 'primary', className = '', ...tap }
   return (
     <Tap
       aria-label={label}
-      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-md px-4 py-2 ${ground} ${className}`}
+      className={`min-h-11 flex-row items-center justify-center gap-2 rounded-md px-4 py-2 ${ground} ${tap.disabled ? 'opacity-50' : ''} ${className}`}
       {...tap}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}

@@ -11,7 +11,11 @@ interface Props {
 
 export function IconButton({ icon, label, colour, ...tap }: Props) {
   return (
-    <Tap aria-label={label} className="size-11 items-center justify-center" {...tap}>
+    <Tap
+      aria-label={label}
+      className={`size-11 items-center justify-center ${tap.disabled ? 'opacity-30' : ''}`}
+      {...tap}
+    >
       <Icon name={icon} size={24} colour={colour} />
     </Tap>
   );

@@ -7,7 +7,7 @@ export function Tap({ className = '', role = 'button', disabled, ...rest }: Pres
     <Pressable
       role={role}
       disabled={disabled}
-      className={`${disabled ? 'opacity-40' : 'active:opacity-60'} ${className}`}
+      className={`${disabled ? '' : 'active:opacity-60'} ${className}`}
       {...rest}
     />
   );

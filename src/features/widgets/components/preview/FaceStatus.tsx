@@ -2,30 +2,28 @@ import { Platform } from 'react-native';
 
 import { Icon } from '@/shared/components/ui/Icon';
 import { View } from '@/shared/components/ui/View';
-import { updatedTime } from '@/shared/utils/updatedTime';
 
 import type { ResolvedTable } from '../../services/lookup';
 import { COMMON_METRICS } from '../../services/metrics';
-import { WIDGET_WORDING } from '../../services/wording';
+import { statusLabel } from '../../services/statusLabel';
 import { Lettering } from './Lettering';
 
 export function FaceStatus({ table, now }: { table: ResolvedTable; now: number }) {
   // Android can't redraw when the data turns stale, so its widgets never claim to be live.
   const isLive = table.live && Platform.OS !== 'android';
-  const time = updatedTime(table.updatedAt, now);
   return (
     <View
       className="shrink flex-row items-center gap-0.75"
       style={{ height: COMMON_METRICS.captionHeight }}
     >
       {table.stale && <Icon name="warning-outline" size={10} tone="warn" />}
-      {isLive && <View className="size-1.5 rounded-pill bg-loss" />}
+      {isLive && <View className="size-1.5 rounded-pill bg-accent" />}
       <Lettering
         points={COMMON_METRICS.captionSize}
-        tone={table.stale ? 'warn' : isLive ? 'loss' : 'muted'}
+        tone={table.stale ? 'warn' : isLive ? 'accent' : 'muted'}
         className="shrink"
       >
-        {`${isLive ? WIDGET_WORDING.live : WIDGET_WORDING.updated} ${time}`}
+        {statusLabel({ ...table, live: isLive }, now)}
       </Lettering>
     </View>
   );
