@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { CATALOGUE_FILE } from '../../src/features/widgets/services/documents';
-import { MODULE, TARGET, autolinked, captures, read, sourceOf } from './project';
+import { MODULE, TARGET, autolinked, captures, missing, read, sourceOf } from './project';
 
 const bridge = read(`${MODULE}/index.ts`);
 const pod = sourceOf(MODULE, '.swift');
 const extension = sourceOf(TARGET, '.swift');
 
-for (const [platform, source] of [
-  ['apple', pod + extension],
-  ['android', sourceOf(MODULE, '.kt')],
+for (const [platform, source, notOffered] of [
+  ['apple', pod + extension, captures(bridge, /(\w+): Platform\.OS === 'android'/g)],
+  ['android', sourceOf(MODULE, '.kt'), []],
 ]) {
   test(`${platform}: the module is linked, and no dev launcher is`, () => {
     const modules = autolinked(platform);
@@ -27,7 +27,7 @@ for (const [platform, source] of [
     );
     assert.deepEqual(
       captures(source, /AsyncFunction[^(]*\("(\w+)"\)/g),
-      captures(bridge, /native\.(\w+)\(/g),
+      missing(captures(bridge, /native\.(\w+)\(/g), notOffered),
     );
   });
 

@@ -34,4 +34,6 @@ export interface WidgetBridge {
   /** Whether the launcher lets the app offer a widget. Never on iOS. */
   canPin(): Promise<boolean>;
   requestPin(size: WidgetSize): Promise<boolean>;
+  /** Opens a placed widget's own options; false if it has gone. iOS has no way to. */
+  openOptions?(widgetId: string): Promise<boolean>;
 }

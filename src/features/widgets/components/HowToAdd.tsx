@@ -16,7 +16,7 @@ const STEPS = Platform.select({
   android: [
     HOLD,
     'Tap Widgets, find Stramash, and drag a size into place.',
-    'To give a widget its own options, touch and hold it and tap the pencil.',
+    'To give a widget its own options, tap it in the list above.',
   ],
   default: [
     'Widgets need Stramash on an iPhone or Android phone.',

@@ -9,7 +9,18 @@ import { ListRow } from '@/shared/components/ui/ListRow';
 
 const SIZE_NAMES = { small: 'Small widget', medium: 'Medium widget', large: 'Large widget' };
 
-function PlacedRow({ widget, index }: { widget: WidgetConfig; index: number }) {
+interface Props {
+  placed: readonly WidgetConfig[];
+  /** Makes each row a link to that widget's options. */
+  onOpen?: (widgetId: string) => void;
+}
+
+interface RowProps extends Pick<Props, 'onOpen'> {
+  widget: WidgetConfig;
+  index: number;
+}
+
+function PlacedRow({ widget, index, onOpen }: RowProps) {
   const favouriteId = useFavouriteId();
   const club = useClub(widget.mode === 'team' ? (widget.clubId ?? favouriteId) : null);
   const shows = club
@@ -20,12 +31,13 @@ function PlacedRow({ widget, index }: { widget: WidgetConfig; index: number }) {
       title={SIZE_NAMES[widget.size]}
       detail={widget.showBadges ? shows : `${shows} · no badges`}
       leading={<IconTile icon="grid-outline" />}
+      onPress={onOpen && (() => onOpen(widget.widgetId))}
       className={dividerAbove(index)}
     />
   );
 }
 
-export function PlacedWidgets({ placed }: { placed: readonly WidgetConfig[] }) {
+export function PlacedWidgets({ placed, onOpen }: Props) {
   return (
     <Section icon="home-outline" title="On your home screen">
       <Card>
@@ -33,7 +45,7 @@ export function PlacedWidgets({ placed }: { placed: readonly WidgetConfig[] }) {
           <ListRow title="No widgets yet" detail="Any that you add are listed here." />
         )}
         {placed.map((widget, index) => (
-          <PlacedRow key={widget.widgetId} widget={widget} index={index} />
+          <PlacedRow key={widget.widgetId} widget={widget} index={index} onOpen={onOpen} />
         ))}
       </Card>
     </Section>

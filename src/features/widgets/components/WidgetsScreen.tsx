@@ -16,7 +16,7 @@ import { WidgetDefaults } from './WidgetDefaults';
 
 export function WidgetsScreen() {
   const { services } = useRuntime();
-  const { placed, pin } = useHomeScreen();
+  const { placed, pin, openOptions } = useHomeScreen();
   const preview = usePreview();
   const { divisionId } = preview('small').widget;
 
@@ -32,7 +32,7 @@ export function WidgetsScreen() {
               <SizeShowcase {...preview('large')} onPin={pin} />
             </BelowTheFold>
           </Section>
-          {services.widgets && <PlacedWidgets placed={placed} />}
+          {services.widgets && <PlacedWidgets placed={placed} onOpen={openOptions} />}
           <HowToAdd />
         </PageScroll>
       </Page>

@@ -7,7 +7,7 @@ import { showToast } from '@/shared/components/feedback/toast';
 
 import { syncPlacedWidgets } from '../services/placed';
 
-/** The widgets on the home screen and, where the launcher allows it, a way to add one. */
+/** The widgets on the home screen and, where the phone allows it, ways to add and edit one. */
 export function useHomeScreen() {
   const runtime = useRuntime();
   const bridge = runtime.services.widgets;
@@ -31,5 +31,16 @@ export function useHomeScreen() {
     else showToast({ message: "Couldn't add the widget", isFailure: true });
   };
 
-  return { placed, pin: canPin ? pin : undefined };
+  const openOptions = async (widgetId: string) => {
+    const didOpen = await bridge?.openOptions?.(widgetId).catch(() => false);
+    if (didOpen) return;
+    showToast({ message: "Couldn't open the widget's options", isFailure: true });
+    await syncPlacedWidgets(runtime);
+  };
+
+  return {
+    placed,
+    pin: canPin ? pin : undefined,
+    openOptions: bridge?.openOptions ? openOptions : undefined,
+  };
 }

@@ -1,4 +1,4 @@
-import { nativeWidgetBridge } from '../../../modules/stramash-widgets';
+import { nativeWidgetBridge } from '../../modules/stramash-widgets';
 
 jest.mock('expo', () => ({
   requireNativeModule: () => ({
