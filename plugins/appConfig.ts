@@ -34,6 +34,8 @@ function iosConfig(feedUrl: string | null): ExpoConfig['ios'] {
     bundleIdentifier: BUNDLE_ID,
     buildNumber: `${BUILD_NUMBER}`,
     appleTeamId: APPLE_TEAM_ID,
+    // The widget's intent needs iOS 17, and is linked to the app too.
+    deploymentTarget: '17.0',
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSAppTransportSecurity: {

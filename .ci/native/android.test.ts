@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import { XML } from 'expo/config-plugins';
 
+import { COMMON_METRICS } from '../../src/features/widgets/services/metrics';
 import { WIDGET_SIZES } from '../../src/shared/api/widgetBridge';
 import { ZONE_COLOURS } from '../../src/shared/styles/palette';
 import { BADGES, MODULE, captures, filesIn, missing, read, sourceOf } from './project';
@@ -85,6 +86,11 @@ test("the widgets' layouts hold only what RemoteViews allows", () => {
   const tags = captures(layouts.map(read).join(''), /<(\w[\w.]*)/g);
   const allowed = ['FrameLayout', 'LinearLayout', 'TextView', 'ImageView', 'include'];
   assert.deepEqual(missing(tags, allowed), []);
+});
+
+test('text that shrinks to fit starts above its least size, or its layout would not inflate', () => {
+  const { textSize, captionSize, leastTextSize } = COMMON_METRICS;
+  assert.ok(Math.min(textSize, captionSize) > leastTextSize);
 });
 
 test('a view and its twin in another colour are always in the same layouts', () => {

@@ -32,15 +32,31 @@ test('the app builds and embeds the widget extension', () => {
   assert.ok(app.props.dependencies.some(({ props }) => props.target === extension));
 });
 
-test('the extension is a widget for iOS 17, at the version of the app', () => {
+test('the extension is a widget, at the version of the app', () => {
   assert.equal(info.CFBundleShortVersionString, version);
   for (const settings of settingsOf(extension)) {
     const { NSExtension } = readPlist(`ios/${settings.INFOPLIST_FILE}`);
     assert.equal(NSExtension.NSExtensionPointIdentifier, 'com.apple.widgetkit-extension');
     assert.equal(settings.PRODUCT_BUNDLE_IDENTIFIER, `${BUNDLE_ID}.widget`);
-    assert.equal(Number(settings.IPHONEOS_DEPLOYMENT_TARGET), 17);
     assert.equal(settings.MARKETING_VERSION, version);
     assert.equal(`${settings.CURRENT_PROJECT_VERSION}`, info.CFBundleVersion);
+  }
+});
+
+test('both targets and the pods are built for iOS 17, which the intent needs', () => {
+  for (const settings of [app, extension].flatMap(settingsOf)) {
+    assert.equal(Number(settings.IPHONEOS_DEPLOYMENT_TARGET), 17);
+  }
+  assert.equal(readJson('ios/Podfile.properties.json')['ios.deploymentTarget'], '17.0');
+});
+
+test("the colours that the extension's settings name exist, light and dark", () => {
+  for (const settings of settingsOf(extension)) {
+    for (const role of ['GLOBAL_ACCENT', 'WIDGET_BACKGROUND']) {
+      const name = settings[`ASSETCATALOG_COMPILER_${role}_COLOR_NAME`];
+      const { colors } = readJson(`${TARGET}/Assets.xcassets/${name}.colorset/Contents.json`);
+      assert.equal(colors.length, 2);
+    }
   }
 });
 
