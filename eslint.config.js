@@ -28,7 +28,7 @@ const nothingUnshipped = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'ios', 'android', 'shots', '.cache', '**/.expo']),
+  globalIgnores(['dist', 'ios', 'android', 'shots', '**/.cache', '**/.expo']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
