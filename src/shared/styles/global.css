@@ -49,33 +49,29 @@
   --font-bold: 'Inter-Bold';
   --font-extrabold: 'Inter-ExtraBold';
   --font-icon: 'Ionicons';
+
+  --type-xs: 12px;
+  --line-height-xs: 16px;
+  --type-sm: 14px;
+  --line-height-sm: 20px;
+  --type-md: 16px;
+  --line-height-md: 22px;
+  --type-lg: 18px;
+  --line-height-lg: 24px;
+  --type-xl: 24px;
+  --line-height-xl: 30px;
+  --type-title: 28px;
+  --line-height-title: 34px;
+  --type-hero: 32px;
+  --line-height-hero: 38px;
 }
 
-@utility type-xs {
-  font-size: 12px;
-  line-height: 16px;
-}
-@utility type-sm {
-  font-size: 14px;
-  line-height: 20px;
-}
-@utility type-md {
-  font-size: 16px;
-  line-height: 22px;
-}
-@utility type-lg {
-  font-size: 18px;
-  line-height: 24px;
-}
-@utility type-xl {
-  font-size: 24px;
-  line-height: 30px;
-}
-@utility type-title {
-  font-size: 28px;
-  line-height: 34px;
-}
-@utility type-hero {
-  font-size: 32px;
-  line-height: 38px;
+@utility type-* {
+  font-size: --value(--type-*);
+  /* Phones drop a line-height in px, but take an -rn- property as it stands. */
+  -rn-line-height: --value(--line-height-*);
+  @variant web {
+    /* prettier-ignore */
+    line-height: --value(--line-height-*);
+  }
 }
