@@ -56,7 +56,7 @@ export function createLinking(
     prefixes: ['stramash://'],
     config: CONFIG,
     // React Navigation's own version gives up after 150 ms.
-    getInitialURL: () => latestLink ?? Linking.getInitialURL(),
+    getInitialURL: () => Linking.getInitialURL().then((opening) => latestLink ?? opening),
     getStateFromPath(path) {
       // No link has a query, and the navigator would obey one such as ?screen=.
       const state = parse(path.replace(/[?#].*/, ''));
