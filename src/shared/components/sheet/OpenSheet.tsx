@@ -97,6 +97,8 @@ export function OpenSheet({ title, onClose, children }: SheetProps) {
                 className="px-6"
                 style={{ paddingBottom: insets.bottom + PADDING }}
                 onAccessibilityEscape={dismiss}
+                // A view with only padding would be flattened away, and its handler with it.
+                collapsable={false}
               >
                 <View className="-mr-3 flex-row items-center">
                   <Text role="heading" size="xl" weight="bold" className="flex-1">

@@ -16,7 +16,8 @@ export function Toggle({ label, value, onChange }: Props) {
   const palette = usePalette();
   return (
     <Switch
-      aria-label={label}
+      // A native switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ true: palette['zone-top'], false: palette.muted }}
