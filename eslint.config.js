@@ -63,6 +63,10 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/shared/components/ui/{View,Text,Tap}.tsx'],
+    rules: { 'no-restricted-imports': 'off' },
+  },
+  {
     files: ['src/league/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', 'zustand*'] }] },
   },

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 
 import { useRuntime } from '@/providers/runtime';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -12,6 +13,9 @@ const TABS = [
   { name: 'Predictor', icon: 'git-branch' },
   { name: 'Settings', icon: 'settings' },
 ] as const;
+
+// iOS has no tab trait, and would not say that it can be tapped.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { league } = useRuntime();
@@ -35,7 +39,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Tap
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isCurrent}
             className="min-h-13 flex-1 items-center justify-center gap-0.5 py-1"

@@ -40,10 +40,6 @@ export const CLUBS: readonly Club[] = DIVISION_IDS.flatMap((divisionId) =>
 
 const clubsById = new Map(CLUBS.map((club) => [club.id, club]));
 
-export function bundledClub(clubId: string): Club | undefined {
-  return clubsById.get(clubId);
-}
-
 const wordsOf = (text: string) => text.split(/[\s_-]+/).filter(Boolean);
 
 function nameFromId(clubId: string): string {
@@ -58,7 +54,7 @@ function initialsOf(name: string): string {
 }
 
 export function identifyClub(clubId: string, feedName?: string): ClubIdentity {
-  const bundled = bundledClub(clubId);
+  const bundled = clubsById.get(clubId);
   if (bundled) return bundled;
   const name = feedName?.trim() || nameFromId(clubId);
   return { id: clubId, name, shortName: name, code: initialsOf(name), badgeAsset: null, kit: null };

@@ -1,4 +1,5 @@
-import type { ComponentType, ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useDeferredValue, type ComponentType, type ReactNode } from 'react';
 
 import type { DivisionData, DivisionId } from '@/league/types';
 import { Page } from '@/shared/components/layout/Page';
@@ -20,7 +21,10 @@ interface Props {
 /** Gives a tab its division's data, under the header that picks the division. */
 export function DivisionTab({ title, Content, skeleton }: Props) {
   const [divisionId, changeDivision] = useRouteDivision();
-  const data = useDivisionData(divisionId);
+  const latest = useDivisionData(divisionId);
+  // A covered tab catches up after the one in view has been drawn.
+  const lagging = useDeferredValue(latest);
+  const data = useIsFocused() ? latest : lagging;
   return (
     <DivisionProvider divisionId={divisionId}>
       <Page

@@ -1,6 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance, StatusBar, StyleSheet } from 'react-native';
+import { StyleCollection } from 'react-native-css/native';
 import {
   getAnimatedStyle,
   ReducedMotionConfig,
@@ -47,13 +48,21 @@ describe('classes', () => {
 
   test('each one in the source gives its style, in one theme and then the other', () => {
     expect(classes).toEqual(expect.arrayContaining(['type-sm', '-mr-3', 'border-t', 'bg-lime']));
-    const names = classes.filter((name) => !/^(web|active):/.test(name));
+    const names = classes.filter((name) => !name.startsWith('web:'));
     const views = viewsOf(names);
     render(themed('dark', views));
     for (const scheme of ['dark', 'light']) {
       screen.rerender(themed(scheme, views));
       expect(drawn()).toEqual(names.map((name) => [name, meaningOf(name, PALETTES[scheme])]));
     }
+  });
+
+  test('the stylesheet holds no more for 50 views that have gone than for one', () => {
+    const { observers } = StyleCollection.styles('flex-row');
+    render(themed('dark', viewsOf(['flex-row']))).unmount();
+    const before = observers.size;
+    render(themed('dark', viewsOf(Array(50).fill('flex-row')))).unmount();
+    expect(observers.size).toBe(before);
   });
 
   test('a tap dims while it is held, and keeps the colours of a theme chosen since', async () => {

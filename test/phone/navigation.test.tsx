@@ -137,3 +137,12 @@ test('the pager opens on the next round, and follows arrows and swipes', async (
   expect(screen.getByText('Round 22')).toBeOnTheScreen();
   expect(offsetAskedFor()).toBe(3 * 390);
 });
+
+test('a pick shows on its card, in the projected table and in the summary', async () => {
+  await openApp({ link: 'predictor/prem' });
+  await tap(/^Win for Celtic/);
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/^Win for Celtic/);
+  expect(screen.getByTestId('projected-celtic')).toHaveAccessibleName(/played 22.*46 points/);
+  await tap('Summary');
+  expect(screen.getByText('Celtic to beat Aberdeen')).toBeOnTheScreen();
+});

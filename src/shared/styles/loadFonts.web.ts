@@ -1,14 +1,17 @@
-import { FontDisplay, loadAsync } from 'expo-font';
+import { Asset } from 'expo-asset';
 
-const text = (uri: number) => ({ uri, display: FontDisplay.SWAP });
+const FONTS: Record<string, number> = {
+  'Inter-Regular': require('../../../assets/fonts/Inter-Regular.ttf'),
+  'Inter-SemiBold': require('../../../assets/fonts/Inter-SemiBold.ttf'),
+  'Inter-Bold': require('../../../assets/fonts/Inter-Bold.ttf'),
+  'Inter-ExtraBold': require('../../../assets/fonts/Inter-ExtraBold.ttf'),
+  Ionicons: require('../../../assets/fonts/Ionicons.ttf'),
+};
 
-/** Nothing waits for the fonts: text shows in the fallback until they arrive. */
 export function loadFonts(): void {
-  loadAsync({
-    'Inter-Regular': text(require('../../../assets/fonts/Inter-Regular.ttf')),
-    'Inter-SemiBold': text(require('../../../assets/fonts/Inter-SemiBold.ttf')),
-    'Inter-Bold': text(require('../../../assets/fonts/Inter-Bold.ttf')),
-    'Inter-ExtraBold': text(require('../../../assets/fonts/Inter-ExtraBold.ttf')),
-    Ionicons: require('../../../assets/fonts/Ionicons.ttf'),
-  }).catch(console.warn);
+  for (const [family, file] of Object.entries(FONTS)) {
+    const face = new FontFace(family, `url(${Asset.fromModule(file).uri})`);
+    document.fonts.add(face);
+    face.load().catch(console.warn);
+  }
 }

@@ -1,4 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 
 interface UkTime {
   weekday: string;
@@ -13,7 +14,8 @@ const known = new Map<string, UkTime>();
 export function ukTime(kickoff: string): UkTime {
   let parts = known.get(kickoff);
   if (!parts) {
-    const text = formatInTimeZone(new Date(kickoff), 'Europe/London', 'EEE d MMM HH:mm');
+    // Not formatInTimeZone, which brings the whole of date-fns into the bundle.
+    const text = format(toZonedTime(new Date(kickoff), 'Europe/London'), 'EEE d MMM HH:mm');
     const [weekday = '', day = '', month = '', time = ''] = text.split(' ');
     parts = { weekday, day, month, time };
     known.set(kickoff, parts);

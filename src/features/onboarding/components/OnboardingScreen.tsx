@@ -17,7 +17,7 @@ export function OnboardingScreen() {
   const header = (
     <View className="flex-row items-center gap-3 pt-6 pb-3" style={{ paddingHorizontal: gutter }}>
       <AppMark size={44} />
-      <Text size="lg" weight="extrabold" className="flex-1">
+      <Text size="lg" weight="extrabold" maxFontSizeMultiplier={1.5} className="flex-1">
         Stramash
       </Text>
       <Button look="plain" label="Skip" onPress={() => finish(null)} />

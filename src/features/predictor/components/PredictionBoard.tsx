@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { DivisionData } from '@/league/types';
+import { BelowTheFold } from '@/shared/components/layout/BelowTheFold';
 import { PageScroll } from '@/shared/components/layout/PageScroll';
 import { PullToRefresh } from '@/shared/components/refresh/PullToRefresh';
 
@@ -34,7 +35,9 @@ export function PredictionBoard({ data, pages, openingRound }: Props) {
         <RoundStepper divisionId={divisionId} pages={pages} page={page} onTurn={turnTo} />
         <RoundPager data={data} pages={pages} index={index} onTurn={turnTo} />
         <PickActions divisionId={divisionId} page={page} />
-        <ProjectedTable data={data} />
+        <BelowTheFold key={divisionId}>
+          <ProjectedTable data={data} />
+        </BelowTheFold>
       </PageScroll>
       <PinnedLine data={data} />
     </>

@@ -36,7 +36,7 @@ export function ProjectedTable({ data }: { data: DivisionData }) {
         <TableHead columns={COLUMNS} />
         {rows.map((row) => (
           <ClubRow
-            key={row.position}
+            key={row.clubId}
             row={row}
             columns={COLUMNS}
             testID={`projected-${row.clubId}`}

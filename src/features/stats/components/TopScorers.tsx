@@ -48,7 +48,7 @@ export function TopScorers({ data }: { data: DivisionData }) {
                   <Text weight="semibold" className="shrink">
                     {playerName}
                   </Text>
-                  <Text size="xs" tone="muted">
+                  <Text size="xs" tone="muted" maxFontSizeMultiplier={1.5}>
                     {club.shortName}
                   </Text>
                 </View>

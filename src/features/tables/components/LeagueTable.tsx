@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 
 import { clubInTable } from '@/league/clubs';
+import { DIVISIONS } from '@/league/divisions';
 import { involves, isLive, seenBy } from '@/league/fixtures';
 import { hasSeasonStarted } from '@/league/season';
 import type { DivisionData, StandingRow } from '@/league/types';
@@ -10,7 +11,8 @@ import { useContentPadding } from '@/shared/components/layout/useContentPadding'
 import { LiveGame } from '@/shared/components/league/LiveGame';
 import { useRowChanges } from '@/shared/components/motion/useRowChanges';
 import { PullToRefresh } from '@/shared/components/refresh/PullToRefresh';
-import { ClubRow, type LiveLine } from '@/shared/components/table/ClubRow';
+import type { LiveLine } from '@/shared/components/table/cells';
+import { ClubRow } from '@/shared/components/table/ClubRow';
 import { countColumn, GOAL_DIFFERENCE, PLAYED, POINTS } from '@/shared/components/table/columns';
 import { TableHead } from '@/shared/components/table/TableHead';
 import { TableKey } from '@/shared/components/table/TableKey';
@@ -26,6 +28,7 @@ const COLUMNS = [
 ];
 
 const STAY_PUT = { disabled: true };
+const IN_ONE_PASS = { initialDrawBatchSize: DIVISIONS.prem.clubCount };
 
 // Cells belong to positions and are never recycled, so a screen reader meets them in table order.
 const positionOf = (row: StandingRow) => String(row.position);
@@ -83,6 +86,7 @@ export function LeagueTable({ data }: { data: DivisionData }) {
       )}
       ListHeaderComponent={<TableHead columns={COLUMNS} />}
       ListFooterComponent={<UnderTable data={data} />}
+      overrideProps={IN_ONE_PASS}
       maintainVisibleContentPosition={STAY_PUT}
       contentContainerStyle={useContentPadding()}
       refreshControl={<PullToRefresh />}

@@ -1,10 +1,9 @@
-import { Image } from 'react-native';
-
 import type { ClubIdentity } from '@/league/clubs';
 import { BADGES } from '@/shared/assets/badges';
 
 import { Text } from '../ui/Text';
 import { View } from '../ui/View';
+import { BadgeImage } from './BadgeImage';
 
 const LARGEST_SMALL_BADGE = 24;
 
@@ -16,13 +15,16 @@ interface Props {
 /** Decorative: the club's name is always beside it. */
 export function Badge({ club, size }: Props) {
   const images = club.badgeAsset === null ? undefined : BADGES[club.badgeAsset];
-  const box = { width: size, height: size };
   if (images) {
     const source = size > LARGEST_SMALL_BADGE ? images.large : images.small;
-    return <Image aria-hidden source={source} fadeDuration={0} style={box} />;
+    return <BadgeImage source={source} size={size} />;
   }
   return (
-    <View aria-hidden className="items-center justify-center rounded-pill bg-raised" style={box}>
+    <View
+      aria-hidden
+      className="items-center justify-center rounded-pill bg-raised"
+      style={{ width: size, height: size }}
+    >
       <Text
         weight="bold"
         allowFontScaling={false}

@@ -12,7 +12,7 @@ function Side({ club }: { club: ClubIdentity }) {
   return (
     <ClubLink clubId={club.id} aria-label={club.name} className="flex-1 items-center gap-1">
       <Badge club={club} size={36} />
-      <Text size="xs" weight="semibold" className="text-center">
+      <Text size="xs" weight="semibold" maxFontSizeMultiplier={1.4} className="text-center">
         {club.shortName}
       </Text>
     </ClubLink>

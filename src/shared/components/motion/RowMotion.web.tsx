@@ -18,7 +18,7 @@ export function RowMotion({ change, children }: RowMotionProps) {
 
   return (
     <View ref={row}>
-      <View ref={tint} className="absolute inset-0 bg-cyan-tint opacity-0" />
+      {change && <View ref={tint} className="absolute inset-0 bg-cyan-tint opacity-0" />}
       {children}
     </View>
   );

@@ -16,3 +16,5 @@ export function useTableFit() {
     cellStyle: (width: number) => (isStacked ? { flex: width } : { width: width * scale }),
   } as const;
 }
+
+export type TableFit = ReturnType<typeof useTableFit>;

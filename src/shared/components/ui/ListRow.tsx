@@ -21,9 +21,11 @@ export function ListRow({ title, detail, leading, trailing, onPress, className =
     <>
       {leading}
       <View className="flex-1">
-        <Text weight="semibold">{title}</Text>
+        <Text weight="semibold" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
         {detail !== undefined && (
-          <Text size="xs" tone="muted">
+          <Text size="xs" tone="muted" maxFontSizeMultiplier={1.7}>
             {detail}
           </Text>
         )}

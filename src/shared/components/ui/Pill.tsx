@@ -16,7 +16,14 @@ export function Pill({ label, tint = 'accent', icon }: Props) {
       className={`shrink flex-row items-center gap-1 rounded-pill px-2 py-0.5 ${TINT_CLASS[tint]}`}
     >
       {icon && <Icon name={icon} size={12} tone={tint} />}
-      <Text size="xs" weight="semibold" tone={tint} numberOfLines={1} className="shrink">
+      <Text
+        size="xs"
+        weight="semibold"
+        tone={tint}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.5}
+        className="shrink"
+      >
         {label}
       </Text>
     </View>

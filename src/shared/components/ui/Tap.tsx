@@ -1,14 +1,18 @@
-import type { PressableProps } from 'react-native';
-import { Pressable } from 'react-native-css/components/Pressable';
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+
+import { withClasses } from '@/shared/styles/withClasses';
+
+export type TapProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
+
+const styles = StyleSheet.create({ held: { opacity: 0.6 } });
+
+function Dimming({ style, ...props }: TapProps) {
+  return (
+    <Pressable role="button" style={({ pressed }) => [style, pressed && styles.held]} {...props} />
+  );
+}
 
 /** Anything that can be tapped. It dims while pressed. */
-export function Tap({ className = '', role = 'button', disabled, ...rest }: PressableProps) {
-  return (
-    <Pressable
-      role={role}
-      disabled={disabled}
-      className={`${disabled ? '' : 'active:opacity-60'} ${className}`}
-      {...rest}
-    />
-  );
+export function Tap({ className = '', ...props }: TapProps) {
+  return withClasses(Dimming, className, props);
 }

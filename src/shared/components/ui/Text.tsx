@@ -1,8 +1,8 @@
-import { StyleSheet, type TextProps } from 'react-native';
-import { Text as ClassText } from 'react-native-css/components/Text';
+import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
 
 import { MAX_FONT_SCALE } from '@/shared/hooks/useRoom';
 import { TEXT_CLASS, type Tone } from '@/shared/styles/tones';
+import { withClasses } from '@/shared/styles/withClasses';
 
 const SIZE_CLASS = {
   xs: 'type-xs',
@@ -43,14 +43,12 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  return (
-    <ClassText
-      maxFontSizeMultiplier={MAX_SCALE[size] ?? MAX_FONT_SCALE}
-      className={`${SIZE_CLASS[size]} ${WEIGHT_CLASS[weight]} ${TEXT_CLASS[tone]} ${className}`}
-      style={tabular ? [styles.tabular, style] : style}
-      {...rest}
-    />
-  );
+  const classes = `${SIZE_CLASS[size]} ${WEIGHT_CLASS[weight]} ${TEXT_CLASS[tone]} ${className}`;
+  return withClasses(PlainText, classes, {
+    maxFontSizeMultiplier: MAX_SCALE[size] ?? MAX_FONT_SCALE,
+    style: tabular ? [styles.tabular, style] : style,
+    ...rest,
+  });
 }
 
 // NativeWind drops the equivalent class on phones.

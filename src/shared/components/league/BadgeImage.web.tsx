@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset';
+
+// react-native-web's Image is three elements that render three times and measure themselves.
+export function BadgeImage({ source, size }: { source: number; size: number }) {
+  return (
+    <img alt="" src={Asset.fromModule(source).uri} width={size} height={size} draggable={false} />
+  );
+}
