@@ -5,7 +5,7 @@ import { button, choose, openTab, tableRows } from '../scripts/browser/fan';
 import { aFixture, aRow } from '../test/support/builders';
 import { clubOrder, expect, shown, test } from './support/test';
 
-const { REAL_SEASONS } = process.env;
+const REAL_SEASONS = process.env.REAL_SEASONS;
 test.skip(!REAL_SEASONS, 'REAL_SEASONS names no folder of feeds/ and tables/.');
 
 const inFolder = (...parts) => join(REAL_SEASONS, ...parts);

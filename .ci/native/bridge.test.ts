@@ -17,7 +17,10 @@ for (const [platform, source, notOffered] of [
     const ours = modules.find(({ packageName }) => packageName === 'stramash-widgets');
     const [className] = captures(JSON.stringify(ours), /(\w+Module)"/g);
     assert.match(source, new RegExp(`class ${className} ?: Module`));
-    assert.doesNotMatch(modules.map(({ packageName }) => packageName).join(), /expo-dev-/);
+    assert.doesNotMatch(
+      modules.map(({ packageName }) => packageName).join(),
+      /expo-dev-|apple-targets/,
+    );
   });
 
   test(`${platform}: the module has the name and functions that TypeScript calls`, () => {

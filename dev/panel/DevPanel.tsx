@@ -47,6 +47,6 @@ export function DevPanel() {
 
 // Tailwind reads only src/, so dev/ has just the classes that the app itself uses.
 const styles = StyleSheet.create({
-  // Any taller, and it would overlap the Updated button on a narrow phone.
-  target: { position: 'absolute', alignSelf: 'center', width: 84, height: 28, paddingTop: 2 },
+  // Any taller, and it would cover the Updated button's label.
+  target: { position: 'absolute', right: 12, width: 84, height: 24, paddingTop: 3 },
 });

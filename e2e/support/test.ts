@@ -12,6 +12,7 @@ export const test = base.extend({
   phone: [{}, { option: true }],
 
   rig: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from here.
     async ({}, provide) => {
       const rig = await startRig();
       await provide(rig);
