@@ -90,3 +90,10 @@ test('About gives the version and says that nothing is collected', async ({ page
   await expect(shown(page, /^Version \d+\.\d+\.\d+$/)).toBeVisible();
   await expect(shown(page, 'No data is collected')).toBeVisible();
 });
+
+test('the widget previews fetch the division of the team that they follow', async ({ page }) => {
+  await page.goto('/settings/widgets');
+  await button(page, /^Team/).tap();
+  await button(page, 'Arbroath').tap();
+  await expect(page.getByTestId('widget-small')).toContainText(/^Championship.*Arbroath/);
+});

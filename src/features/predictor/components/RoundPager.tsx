@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
@@ -24,7 +24,6 @@ function Pages({ data, pages, index, onTurn }: Props) {
   const { appWidth, gutter } = useRoom();
   const list = useRef<FlashListRef<PagerPage>>(null);
   const inView = useRef(index);
-  const [openingIndex] = useState(index);
 
   // An arrow jumps rather than slides, so the pages that it passes are never taken for a swipe.
   useEffect(() => {
@@ -50,7 +49,8 @@ function Pages({ data, pages, index, onTurn }: Props) {
       showsHorizontalScrollIndicator={false}
       renderScrollComponent={ScrollView}
       maintainVisibleContentPosition={STAY_PUT}
-      initialScrollIndex={openingIndex}
+      // The list returns here for its first 100 ms, so this must follow an early turn.
+      initialScrollIndex={index}
       drawDistance={appWidth / 2}
       onScroll={followSwipe}
       data={pages}

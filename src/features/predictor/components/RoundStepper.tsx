@@ -38,13 +38,14 @@ export function RoundStepper({ divisionId, pages, page, onTurn }: Props) {
       <Tap
         aria-label={`${[page.title, flag, progress].filter(Boolean).join(', ')}. Choose a round`}
         className="flex-1 items-center py-1.5"
+        disabled={pages.length === 1}
         onPress={() => setIndexOpen(true)}
       >
         <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
           <Text size="md" weight="bold">
             {page.title}
           </Text>
-          <Icon name="chevron-down" size={14} tone="muted" />
+          {pages.length > 1 && <Icon name="chevron-down" size={14} tone="muted" />}
           {flag !== false && <Pill tint="warn" label={flag} />}
         </View>
         <Text size="xs" tone="muted" className="text-center">

@@ -26,7 +26,7 @@ export function WidgetDefaults() {
 
   return (
     <View className="gap-3">
-      <Text tone="muted">Defaults for widgets with no options of their own.</Text>
+      <Text tone="muted">Widgets use these unless given their own.</Text>
       <Segmented
         label="Rows to show"
         segments={MODES}

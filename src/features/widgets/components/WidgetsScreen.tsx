@@ -8,7 +8,7 @@ import { DatedBackHeader } from '@/shared/components/refresh/DatedBackHeader';
 import { PullToRefresh } from '@/shared/components/refresh/PullToRefresh';
 
 import { useHomeScreen } from '../hooks/useHomeScreen';
-import { usePreview } from '../hooks/usePreview';
+import { usePreview, usePreviewedDivision } from '../hooks/usePreview';
 import { HowToAdd } from './HowToAdd';
 import { PlacedWidgets } from './PlacedWidgets';
 import { SizeShowcase } from './SizeShowcase';
@@ -18,7 +18,7 @@ export function WidgetsScreen() {
   const { services } = useRuntime();
   const { placed, pin, openOptions } = useHomeScreen();
   const preview = usePreview();
-  const { divisionId } = preview('small').widget;
+  const divisionId = usePreviewedDivision();
 
   return (
     <DivisionProvider divisionId={divisionId}>

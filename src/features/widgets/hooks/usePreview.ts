@@ -1,3 +1,5 @@
+import type { DivisionId } from '@/league/types';
+import { useDivisionOf } from '@/providers/clubs';
 import { useFavouriteId, useLeague, useWidgets } from '@/providers/runtime';
 import type { WidgetSize } from '@/shared/api/widgetBridge';
 import { useNow } from '@/shared/hooks/useNow';
@@ -9,6 +11,15 @@ export interface Preview {
   size: WidgetSize;
   widget: ResolvedWidget;
   now: number;
+}
+
+/** The table that the previews need, whether or not it has been fetched. */
+export function usePreviewedDivision(): DivisionId {
+  const { mode, clubId, divisionId } = useWidgets((widgets) => widgets.defaults);
+  const favouriteId = useFavouriteId();
+  const followedId = mode === 'team' ? (clubId ?? favouriteId) : null;
+  const followedDivision = useDivisionOf(followedId);
+  return followedId === null ? divisionId : followedDivision;
 }
 
 /** Resolves a widget left at "App default", from the same documents that the bridge is given. */

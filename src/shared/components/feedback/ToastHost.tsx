@@ -8,12 +8,11 @@ import { View } from '../ui/View';
 import { toastStore } from './toast';
 
 const SHOWN_MS = { success: 2000, failure: 4000 };
-/** Above the tab bar and the predictor's pinned line. */
-const CLEARANCE = 128;
+const ABOVE_TAB_BAR = 58;
 
 export function ToastHost() {
   const toast = useStore(toastStore, (state) => state.toast);
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const bottom = useSafeAreaInsets().bottom + ABOVE_TAB_BAR;
 
   useEffect(() => {
     if (!toast) return;

@@ -29,7 +29,12 @@ export function PullToRefresh({ children }: Pick<ViewProps, 'children'>) {
 
   const offset = isPulling ? PULL_THRESHOLD : Math.min(distance, FURTHEST);
   return (
-    <View ref={area} className="flex-1 overflow-hidden">
+    <View
+      ref={area}
+      className="flex-1 overflow-hidden"
+      // Takes the touch from the row that it started on.
+      onMoveShouldSetResponderCapture={() => distance > 0}
+    >
       {children}
       {offset > 0 && (
         <View

@@ -1,3 +1,4 @@
+import { useRoom } from '@/shared/hooks/useRoom';
 import { haptics } from '@/shared/utils/haptics';
 
 import { Tap } from './Tap';
@@ -24,6 +25,7 @@ export function Segmented<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
+  const isTight = useRoom().appWidth / segments.length < 88;
   return (
     <View role="radiogroup" aria-label={label} className="flex-row rounded-md bg-raised px-0.5">
       {segments.map((segment) => {
@@ -43,6 +45,7 @@ export function Segmented<Value extends string>({
           >
             <View className={`grow justify-center rounded-sm ${isChosen ? 'bg-lime' : ''}`}>
               <Text
+                size={isTight ? 'xs' : 'sm'}
                 weight={isChosen ? 'bold' : 'semibold'}
                 tone={isChosen ? 'onlime' : 'muted'}
                 maxFontSizeMultiplier={1.3}
