@@ -10,6 +10,8 @@ export const isLive = (fixture: Fixture) => fixture.status === 'live';
 /** Still to be played, so it can be picked. */
 export const isOpen = (fixture: Fixture) => !isFinished(fixture) && !isLive(fixture);
 
+export const isOnOrToCome = (fixture: Fixture) => isLive(fixture) || fixture.status === 'scheduled';
+
 export const involves = (fixture: Fixture, clubId: string) =>
   fixture.homeId === clubId || fixture.awayId === clubId;
 

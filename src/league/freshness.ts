@@ -1,3 +1,4 @@
+import { isLive, isOnOrToCome } from './fixtures';
 import type { DivisionData, Fixture } from './types';
 
 const MINUTE = 60_000;
@@ -23,13 +24,9 @@ function liveSpells({ fixtures }: DivisionData, fetchedAt: number) {
     if (!isOnOrToCome(fixture)) return [];
     const kickoff = kickoffOf(fixture);
     const pollUntil = kickoff + POLL_LIMIT;
-    if (fixture.status === 'live') return { from: -Infinity, pollUntil };
+    if (isLive(fixture)) return { from: -Infinity, pollUntil };
     return fetchedAt < kickoff + MATCH_WINDOW ? { from: kickoff, pollUntil } : [];
   });
-}
-
-function isOnOrToCome({ status }: Fixture): boolean {
-  return status === 'live' || status === 'scheduled';
 }
 
 /** The moment that data fetched at `fetchedAt` turns stale. */

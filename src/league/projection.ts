@@ -29,7 +29,7 @@ export function countedPicks(fixtures: readonly Fixture[], picks: Picks): Counte
   });
 }
 
-export function projectTable(data: DivisionData, picks: Picks): ProjectedRow[] {
+export function projectTable(data: DivisionData, picks: Picks): readonly ProjectedRow[] {
   const rows = new Map(data.standings.map((current) => [current.clubId, { ...current, current }]));
 
   const award = (clubId: string, result: Result) => {
@@ -53,7 +53,12 @@ export function projectTable(data: DivisionData, picks: Picks): ProjectedRow[] {
 }
 
 /** The club's total if it wins every game not yet decided or picked, published or not. */
-export function maximumPoints(data: DivisionData, picks: Picks, row: ProjectedRow): number {
+export function maximumPoints(
+  data: DivisionData,
+  picks: Picks,
+  row: StandingRow,
+  lastRound = DIVISIONS[data.divisionId].rounds,
+): number {
   const games = data.fixtures.filter((fixture) => involves(fixture, row.clubId));
   const decided = games.filter(isFinished).length + countedPicks(games, picks).length;
   // A table that counts a live game holds its points so far, and the game can still be won.
@@ -61,7 +66,7 @@ export function maximumPoints(data: DivisionData, picks: Picks, row: ProjectedRo
     .filter(isLive)
     .slice(0, Math.max(0, row.played - decided))
     .reduce((sum, game) => sum + POINTS_FOR.W - POINTS_FOR[seenBy(game, row.clubId).result], 0);
-  const unplayed = Math.max(0, DIVISIONS[data.divisionId].rounds - row.played);
+  const unplayed = Math.max(0, lastRound - row.played);
   return row.points + stillToWinLive + unplayed * POINTS_FOR.W;
 }
 

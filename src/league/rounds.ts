@@ -1,4 +1,4 @@
-import { isFinished } from './fixtures';
+import { isFinished, isOnOrToCome } from './fixtures';
 import type { DivisionData, Fixture } from './types';
 
 /** A round runs from Friday to Monday at most, so a game further off than this was moved. */
@@ -33,13 +33,24 @@ export function groupByRound<Item>(
   return [...rounds].sort(([a], [b]) => a - b);
 }
 
-function describeRound(number: number, fixtures: Fixture[], latestPlayed: number): Round {
-  const times = fixtures.map(({ kickoff }) => Date.parse(kickoff));
-  const playedTimes = times.filter((_, index) => fixtures[index]?.status === 'finished');
-  // Once the league has moved on, the games that went ahead show when the round was.
-  const anchors = number <= latestPlayed && playedTimes.length > 0 ? playedTimes : times;
-  const usualTime = anchors[Math.floor((anchors.length - 1) / 2)] ?? 0;
+const kickoffTimes = (fixtures: Fixture[] = []) =>
+  fixtures.map(({ kickoff }) => Date.parse(kickoff));
+const middleOf = (times: number[]) => times[Math.floor((times.length - 1) / 2)];
 
+/** When a round was meant for: going by its games that fall between the rounds on either side. */
+function usualTimeOf(number: number, rounds: ReadonlyMap<number, Fixture[]>): number {
+  const times = kickoffTimes(rounds.get(number));
+  const after = middleOf(kickoffTimes(rounds.get(number - 1))) ?? -Infinity;
+  const before = middleOf(kickoffTimes(rounds.get(number + 1))) ?? Infinity;
+  return middleOf(times.filter((time) => time > after && time < before)) ?? middleOf(times) ?? 0;
+}
+
+function describeRound(
+  number: number,
+  fixtures: Fixture[],
+  usualTime: number,
+  latestPlayed: number,
+): Round {
   const games = fixtures
     .filter((fixture) => !isFinished(fixture))
     .map((fixture) => ({
@@ -69,11 +80,12 @@ export function remainingRounds({ fixtures }: DivisionData) {
   );
   const latestPlayed = mostlyPlayed.at(-1)?.[0] ?? 0;
 
+  const byNumber = new Map(all);
   const rounds = all
     .filter(([, games]) => !games.every(isFinished))
-    .map(([number, games]) => describeRound(number, games, latestPlayed));
-  const nextGame = fixtures.find(
-    ({ status, round }) => round >= latestPlayed && (status === 'live' || status === 'scheduled'),
-  );
+    .map(([number, games]) =>
+      describeRound(number, games, usualTimeOf(number, byNumber), latestPlayed),
+    );
+  const nextGame = fixtures.find((game) => game.round >= latestPlayed && isOnOrToCome(game));
   return { rounds, openingRound: nextGame?.round ?? rounds[0]?.number ?? null };
 }

@@ -50,6 +50,11 @@ test('leftover rounds stay, marked, with their own dates', () => {
   ]);
 });
 
+test('when most of a round moves, the games that stayed still date it', () => {
+  const { games } = remainingRounds(season('smm sss')).rounds[0];
+  expect(games.map((game) => game.isRearranged)).toEqual([false, true, true]);
+});
+
 test("a moved game does not stretch its round's dates", () => {
   const { dates, games } = remainingRounds(season('ssm')).rounds[0];
   expect(dates.last).toBe('2026-08-01T14:00:00.000Z');
