@@ -8,7 +8,15 @@ import {
   tableRows,
   targetsInView,
 } from '../scripts/browser/fan';
-import { clubOrder, expect, NOW, relaunchOnceSaved, shown, test } from './support/test';
+import {
+  clubOrder,
+  expect,
+  NOW,
+  relaunchOnceSaved,
+  shown,
+  test,
+  turnToNextRound,
+} from './support/test';
 import { afterHibernianWinTheDerby, tightLeague } from './support/tightLeague';
 
 const indicator = (page) => page.getByTestId('pull-indicator');
@@ -131,7 +139,7 @@ test('a refresh that finishes an earlier round keeps the round, picks and scroll
   feed,
 }) => {
   await open(page, '/predictor/prem');
-  await button(page, 'Next round').tap();
+  await turnToNextRound(page);
   await targetsInView(page).first().tap();
   const heading = shown(page, 'Projected table');
   await page.getByTestId('projected-kilmarnock').scrollIntoViewIfNeeded();

@@ -1,4 +1,4 @@
-import { choose, openTab, tableRows } from '../scripts/browser/fan';
+import { button, choose, openTab, tableRows } from '../scripts/browser/fan';
 import { expect, NOW, shown, test } from './support/test';
 import { tightLeague } from './support/tightLeague';
 
@@ -59,6 +59,8 @@ test('the division follows the fan from tab to tab', async ({ page }) => {
   await page.goto('/');
   await choose(page, 'League One');
   await openTab(page, 'Settings');
+  await button(page, /^Widgets/).tap();
+  await button(page, 'Back').tap();
   await openTab(page, 'Predictor');
   await expect(page).toHaveURL('/predictor/l1');
   await expect(page.getByTestId('projected-montrose')).toBeAttached();

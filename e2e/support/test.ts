@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { button } from '../../scripts/browser/fan';
 import { startRig, store } from '../../scripts/browser/rig';
 import { SATURDAY_AFTERNOON } from '../../scripts/shots/stageScene';
 
@@ -68,4 +69,11 @@ export async function relaunchOnceSaved(page, key, text, path = '/') {
     .poll(() => page.evaluate((name) => localStorage.getItem(name) ?? '', key))
     .toContain(text);
   await page.goto(path);
+}
+
+/** The controlled clock runs timers late, and the pager settles on its opening round by one. */
+export async function turnToNextRound(page) {
+  await button(page, 'Next round').waitFor();
+  await page.clock.runFor(300);
+  await button(page, 'Next round').tap();
 }

@@ -9,7 +9,7 @@ const INTER_WEIGHTS = { Regular: 400, SemiBold: 600, Bold: 700, ExtraBold: 800 }
 const ICON_NAMES = `add alert-circle arrow-back calendar-outline checkmark checkmark-circle
   chevron-back chevron-down chevron-forward close cloud-offline-outline color-palette-outline
   flag-outline football-outline git-branch git-branch-outline grid-outline home-outline
-  hourglass-outline information-circle-outline list-outline lock-closed-outline options-outline
+  hourglass-outline information-circle-outline list-outline lock-closed-outline
   podium-outline pulse-outline refresh remove-circle-outline server-outline
   shield-checkmark-outline shield-outline speedometer-outline star star-outline stats-chart
   stats-chart-outline settings settings-outline time-outline trash-outline
@@ -18,8 +18,10 @@ const ICON_NAMES = `add alert-circle arrow-back calendar-outline checkmark check
 const range = (first: number, last: number) =>
   String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
 
-// Latin through Extended-A. Names in other scripts fall back to the system font.
-const CHARACTERS = `${range(0x20, 0x7e)}${range(0xa0, 0x17f)}ȘșȚț–—‘’“”•…−↑↓`;
+// Any other character falls back to the system font.
+const CHARACTERS = `${range(0x20, 0x7e)}${range(0xa0, 0xff)}–—‘’“”•…−↑↓`;
+/** Only SemiBold sets players' names. */
+const PLAYER_NAME_LETTERS = `${range(0x100, 0x17f)}ȘșȚț`;
 
 const SUBSET = { targetFormat: 'sfnt', keepFeatures: ['kern', 'tnum'], noHinting: true } as const;
 
@@ -51,7 +53,11 @@ async function writeIcons() {
 export async function writeFonts(): Promise<void> {
   for (const [name, weight] of Object.entries(INTER_WEIGHTS)) {
     const source = `${INTER}/${weight}${name}/Inter_${weight}${name}.ttf`;
-    await writeSubset(source, `Inter-${name}`, CHARACTERS);
+    await writeSubset(
+      source,
+      `Inter-${name}`,
+      CHARACTERS + (name === 'SemiBold' ? PLAYER_NAME_LETTERS : ''),
+    );
   }
   await copyFile(`${INTER}/LICENSE_FONT`, 'assets/fonts/Inter-LICENSE.txt');
   await writeIcons();

@@ -1,6 +1,7 @@
 import { existsSync, openAsBlob } from 'node:fs';
 
 import { DIVISION_IDS, type DivisionId } from '@/league/types';
+import { counted } from '@/league/wording';
 import { feedPath, type FeedError, type FeedFile } from '@/shared/api/feedFiles';
 import { contentOf } from '@/shared/api/feedPair';
 import { createHttpFeed } from '@/shared/api/httpFeed';
@@ -18,9 +19,6 @@ export function folderFeed(folder: string): LeagueFeed {
     existsSync(path) ? new Response(await openAsBlob(path)) : new Response(null, { status: 404 }),
   );
 }
-
-const counted = ({ length }: unknown[], noun: string) =>
-  `${length} ${noun}${length === 1 ? '' : 's'}`;
 
 async function inspectDivision(feed: LeagueFeed, divisionId: DivisionId): Promise<Finding[]> {
   async function read<Payload>(file: FeedFile, reply: Promise<FeedReply<Payload>>) {
@@ -49,9 +47,9 @@ async function inspectDivision(feed: LeagueFeed, divisionId: DivisionId): Promis
   checkPair(divisionId, table, games);
 
   const counts = [
-    counted(table.standings, 'club'),
-    counted(games.fixtures, 'fixture'),
-    counted(games.scorers, 'scorer'),
+    counted(table.standings.length, 'club'),
+    counted(games.fixtures.length, 'fixture'),
+    counted(games.scorers.length, 'scorer'),
   ].join(', ');
   const ok: Finding = { verdict: 'ok', detail: `${divisionId}: ${counts}` };
   const mismatch = findMismatch(table, games);

@@ -1,4 +1,5 @@
 import { CLUBS } from './clubs';
+import { compareText } from './ranking';
 import type { DivisionData, DivisionId } from './types';
 
 interface DatedTable {
@@ -6,11 +7,13 @@ interface DatedTable {
   changedAt: number;
 }
 
-const startYearOf = ({ data }: DatedTable) => Number.parseInt(data.season ?? '', 10);
+/** Compares start years, so "2026/27" is "2026-27". Zero where either season is not named. */
+export function compareSeasons(a: string | null, b: string | null): number {
+  return a === null || b === null ? 0 : compareText(a.slice(0, 4), b.slice(0, 4));
+}
 
-/** A feed need not name its season. The difference is then NaN, and the later change decides. */
 const isLater = (a: DatedTable, b: DatedTable) =>
-  (startYearOf(a) - startYearOf(b) || a.changedAt - b.changedAt) > 0;
+  (compareSeasons(a.data.season, b.data.season) || a.changedAt - b.changedAt) > 0;
 
 /** Each club's division: that of the latest table to list it, or else the bundled one. */
 export function divisionsOfClubs(tables: readonly DatedTable[]): Map<string, DivisionId> {

@@ -1,12 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import type { DivisionId } from '@/league/types';
 import type { TabRoutes } from '@/shared/config/routes';
 
 import { useDivisionOf } from './clubs';
-import { useFavouriteId } from './runtime';
+import { useFavouriteId, useRuntime } from './runtime';
 
 type Tab = BottomTabScreenProps<TabRoutes, 'Tables'>;
 
@@ -15,6 +15,13 @@ export function useRouteDivision() {
   const { params } = useRoute<Tab['route']>();
   // Settled once, so that starring a club never swaps the table underneath its page.
   const [opening] = useState(useDivisionOf(useFavouriteId()));
-  const change = (divisionId: DivisionId) => navigation.setParams({ divisionId });
-  return [params?.divisionId ?? opening, change] as const;
+  const divisionId = params?.divisionId ?? opening;
+
+  const { league } = useRuntime();
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) league.setState({ viewedDivisionId: divisionId });
+  }, [divisionId, isFocused, league]);
+
+  return [divisionId, (next: DivisionId) => navigation.setParams({ divisionId: next })] as const;
 }

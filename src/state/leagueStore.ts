@@ -82,8 +82,9 @@ export function createLeagueStore(storage: KeyValueStorage) {
 
     clear() {
       pairs.clear();
-      cache.clear();
+      const isCleared = cache.clear();
       setCached({});
+      return isCleared;
     },
   };
 }

@@ -53,7 +53,7 @@ export interface LeagueState {
   activity: Record<DivisionId, DivisionActivity>;
   /** Every bundled or cached club's division. Keeps its identity until a club moves. */
   clubDivisions: ReadonlyMap<string, DivisionId>;
-  /** The division that a screen last watched. */
+  /** The division that the fan last had open in a tab. The other tabs open on it. */
   viewedDivisionId: DivisionId | null;
   isOnline: boolean;
 }
@@ -69,7 +69,8 @@ export interface LeagueSync {
   /** Keeps the division on screen current, until the returned function is called. */
   watch(divisionId: DivisionId): () => void;
   setForeground(isForeground: boolean): void;
-  clearCache(): Promise<void>;
+  /** False if storage would not let go of everything. */
+  clearCache(): Promise<boolean>;
 }
 
 /** Something that the fan should be told. */

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { DIVISIONS } from '@/league/divisions';
+import { involves, isFinished, isLive, isOpen } from '@/league/fixtures';
 import type { DivisionId, Fixture } from '@/league/types';
 
 import { FeedError, feedPath } from './feedFiles';
@@ -61,9 +62,7 @@ const scoredIfFinished = (['homeGoals', 'awayGoals'] as const).map(
 
 /** An abandoned match is sent as postponed, and may still carry the goals scored. */
 const withoutVoidGoals = (fixture: Fixture): Fixture =>
-  fixture.status === 'live' || fixture.status === 'finished'
-    ? fixture
-    : { ...fixture, homeGoals: null, awayGoals: null };
+  isOpen(fixture) ? { ...fixture, homeGoals: null, awayGoals: null } : fixture;
 
 export function parseStandings(divisionId: DivisionId, json: unknown): StandingsPayload {
   const path = feedPath('standings', divisionId);
@@ -111,9 +110,9 @@ export function findMismatch(
   { fixtures }: FixturesPayload,
 ): string | null {
   for (const [index, { clubId, played }] of standings.entries()) {
-    const own = fixtures.filter(({ homeId, awayId }) => homeId === clubId || awayId === clubId);
-    const finished = own.filter(({ status }) => status === 'finished').length;
-    const live = own.filter(({ status }) => status === 'live').length;
+    const own = fixtures.filter((fixture) => involves(fixture, clubId));
+    const finished = own.filter(isFinished).length;
+    const live = own.filter(isLive).length;
     if (played < finished || played > finished + live) {
       const listed = `${finished} finished and ${live} live`;
       return `standings[${index}].played: ${played} for ${quote(clubId)}, whose fixtures show ${listed}`;

@@ -23,7 +23,6 @@ export const ICONS = {
   'information-circle-outline': '\uf399',
   'list-outline': '\uf3bf',
   'lock-closed-outline': '\uf3c8',
-  'options-outline': '\uf48b',
   'podium-outline': '\uf4e5',
   'pulse-outline': '\uf4f7',
   'refresh': '\uf514',

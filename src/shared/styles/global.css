@@ -11,7 +11,6 @@
   --color-raised: var(--raised);
   --color-line: var(--line);
   --color-bar: var(--bar);
-  --color-scrim: var(--scrim);
   --color-ink: var(--ink);
   --color-muted: var(--muted);
   --color-lime: var(--lime);
@@ -29,8 +28,6 @@
   --color-loss-tint: var(--loss-tint);
   --color-zone-top: var(--zone-top);
   --color-zone-up: var(--zone-up);
-  --color-zone-risk: var(--zone-risk);
-  --color-zone-down: var(--zone-down);
 
   --spacing: 4px;
 

@@ -61,8 +61,10 @@ export function createLeagueCache(storage: KeyValueStorage) {
   const inNewerFormat = new Set<DivisionId>();
   let writes: Promise<unknown> = Promise.resolve();
 
-  function enqueue(work: () => Promise<unknown>) {
-    writes = Promise.allSettled([writes.then(work)]);
+  function enqueue<Result>(work: () => Promise<Result>) {
+    const done = writes.then(work);
+    writes = Promise.allSettled([done]);
+    return done;
   }
 
   async function readEntries(divisionId: DivisionId): Promise<Reading<StoredDivision>> {
@@ -93,7 +95,7 @@ export function createLeagueCache(storage: KeyValueStorage) {
     },
 
     write(divisionId: DivisionId, division: StoredDivision) {
-      enqueue(async () => {
+      void enqueue(async () => {
         if (inNewerFormat.has(divisionId)) return;
         const entries = encode(divisionId, division);
         await storage.setItem(keyOf('spare', divisionId), toDocument(entries));
@@ -103,7 +105,10 @@ export function createLeagueCache(storage: KeyValueStorage) {
       });
     },
 
-    clear: () => enqueue(() => Promise.allSettled(DIVISION_IDS.map(remove))),
+    async clear() {
+      const removals = await enqueue(() => Promise.allSettled(DIVISION_IDS.map(remove)));
+      return removals.every(({ status }) => status === 'fulfilled');
+    },
 
     /** Resolves when everything asked for so far has been written. */
     flush: () => writes,

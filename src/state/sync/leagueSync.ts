@@ -53,9 +53,9 @@ export function createLeagueSync(parts: SyncParts, { announce, flush }: Outlets)
     async clearCache() {
       requests.discardAll();
       await hydrated;
-      league.clear();
+      const isCleared = league.clear();
       scheduler.fetchIfDue('now');
-      await league.flush();
+      return isCleared;
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { isFinished } from '@/league/fixtures';
 import { windDownEnd, type PollHistory } from '@/league/freshness';
 import { hasNewClubs } from '@/league/membership';
 import { DIVISION_IDS, type DivisionData, type DivisionId } from '@/league/types';
@@ -33,7 +34,7 @@ interface Request {
 
 function prunePicks({ picks, clear }: PredictionsState, { divisionId, fixtures }: DivisionData) {
   if (fixtures.length === 0) return;
-  const open = new Set(fixtures.filter(({ status }) => status !== 'finished').map(({ id }) => id));
+  const open = new Set(fixtures.filter((game) => !isFinished(game)).map(({ id }) => id));
   const spent = [...picks[divisionId].keys()].filter((fixtureId) => !open.has(fixtureId));
   if (spent.length > 0) clear(divisionId, spent);
 }

@@ -51,14 +51,6 @@ export function createScheduler(
     plan();
   }
 
-  function showWatched() {
-    const viewedDivisionId = watched();
-    if (viewedDivisionId && viewedDivisionId !== league.getState().viewedDivisionId) {
-      league.setState({ viewedDivisionId });
-    }
-    fetchIfDue('now');
-  }
-
   league.subscribe((state, previous) =>
     state.isOnline && !previous.isOnline ? fetchIfDue('whenIdle') : plan(),
   );
@@ -75,11 +67,11 @@ export function createScheduler(
     watch(divisionId: DivisionId) {
       const watcher = { divisionId };
       watchers.push(watcher);
-      showWatched();
+      fetchIfDue('now');
       return () => {
         const before = watched();
         watchers = watchers.filter((other) => other !== watcher);
-        if (watched() !== before) showWatched();
+        if (watched() !== before) fetchIfDue('now');
       };
     },
 

@@ -110,3 +110,11 @@ test('Clear cache removes every table, even one being written, and nothing else'
   expect(app.league.getState().cached).toEqual({});
   expect([...app.storage.items.keys()].sort()).toEqual(['predictions:prem', 'settings']);
 });
+
+test('Clear cache says whether storage let go', async () => {
+  const app = await launchedWithTable();
+  app.storage.refuse('remove');
+  expect(await app.sync.clearCache()).toBe(false);
+  app.storage.recover();
+  expect(await app.sync.clearCache()).toBe(true);
+});

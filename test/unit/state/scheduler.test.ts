@@ -31,16 +31,24 @@ test.each([
   expect(app.feed.fetchesOf('prem')).toBe(1);
 });
 
-test('the latest of overlapping watchers wins, in whatever order they leave', () => {
-  const viewed = () => app.league.getState().viewedDivisionId;
-  const [leavePrem, leaveChamp, leaveL1] = ['prem', 'champ', 'l1'].map(app.sync.watch);
+test('the latest of overlapping watchers wins, in whatever order they leave', async () => {
+  const divisions = ['prem', 'champ', 'l1'];
+  async function fetchedOnReturn() {
+    app.sync.setForeground(false);
+    await wait(6 * 60_000);
+    app.feed.requests.length = 0;
+    app.sync.setForeground(true);
+    await wait();
+    return divisions.filter((id) => app.feed.fetchesOf(id) > 0);
+  }
+  const [leavePrem, leaveChamp, leaveL1] = divisions.map(app.sync.watch);
   leaveChamp();
   leaveChamp();
-  expect(viewed()).toBe('l1');
+  expect(await fetchedOnReturn()).toEqual(['l1']);
   leaveL1();
-  expect(viewed()).toBe('prem');
+  expect(await fetchedOnReturn()).toEqual(['prem']);
   leavePrem();
-  expect(viewed()).toBe('prem');
+  expect(await fetchedOnReturn()).toEqual([]);
 });
 
 test.each([

@@ -12,7 +12,7 @@ import { useRoom } from '@/shared/hooks/useRoom';
 export function OnboardingScreen() {
   const { gutter } = useRoom();
   const update = useSettings((settings) => settings.update);
-  const finish = (favouriteClubId: string | null) => update({ favouriteClubId, onboarded: true });
+  const finish = (favouriteClubId: string) => update({ favouriteClubId, onboarded: true });
 
   const header = (
     <View className="flex-row items-center gap-3 pt-6 pb-3" style={{ paddingHorizontal: gutter }}>
@@ -20,7 +20,7 @@ export function OnboardingScreen() {
       <Text size="lg" weight="extrabold" maxFontSizeMultiplier={1.5} className="flex-1">
         Stramash
       </Text>
-      <Button look="plain" label="Skip" onPress={() => finish(null)} />
+      <Button look="plain" label="Skip" onPress={() => update({ onboarded: true })} />
     </View>
   );
 

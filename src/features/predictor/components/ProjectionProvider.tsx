@@ -1,9 +1,9 @@
 import { useState, type PropsWithChildren } from 'react';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { projectTable } from '@/league/projection';
 import type { DivisionData } from '@/league/types';
 import { usePredictions } from '@/providers/runtime';
+import { keepSameItems } from '@/state/identity';
 
 import { ProjectionContext } from '../hooks/projection';
 
@@ -13,10 +13,7 @@ export function ProjectionProvider({ data, children }: PropsWithChildren<{ data:
   const [shown, setShown] = useState(() => ({ data, picks, rows: projectTable(data, picks) }));
 
   if (shown.data !== data || shown.picks !== picks) {
-    const rows = projectTable(data, picks).map((row, index) => {
-      const old = shown.rows[index];
-      return old && shallow(old, row) ? old : row;
-    });
+    const rows = keepSameItems(shown.rows, projectTable(data, picks), (row) => row.clubId);
     setShown({ data, picks, rows });
   }
   return <ProjectionContext value={shown.rows}>{children}</ProjectionContext>;

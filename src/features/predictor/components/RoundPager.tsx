@@ -53,6 +53,7 @@ function Pages({ data, pages, index, onTurn }: Props) {
       initialScrollIndex={index}
       drawDistance={appWidth / 2}
       onScroll={followSwipe}
+      scrollEventThrottle={16}
       data={pages}
       keyExtractor={keyOf}
       renderItem={({ item, index: at }) => (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { DivisionId } from '@/league/types';
-import { counted } from '@/league/wording';
 import { Sheet } from '@/shared/components/sheet/Sheet';
 import { Card } from '@/shared/components/ui/Card';
 import { Icon } from '@/shared/components/ui/Icon';
@@ -12,7 +11,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { View } from '@/shared/components/ui/View';
 
 import { useRoundProgress } from '../hooks/useRoundProgress';
-import { movedGamesOn, type PagerPage } from '../services/pages';
+import { pageFlag, type PagerPage } from '../services/pages';
 import { RoundIndex } from './RoundIndex';
 
 interface Props {
@@ -25,8 +24,7 @@ interface Props {
 export function RoundStepper({ divisionId, pages, page, onTurn }: Props) {
   const [isIndexOpen, setIndexOpen] = useState(false);
   const progress = useRoundProgress(divisionId, page);
-  const moved = pages.flatMap(movedGamesOn).length;
-  const flag = page.round?.isLeftover ? 'Catch-up' : moved > 0 && `${counted(moved, 'game')} moved`;
+  const flag = pageFlag(pages, page);
   const step = (by: number) => {
     const target = pages[pages.indexOf(page) + by];
     return { disabled: !target, onPress: () => target && onTurn(target.number) };
@@ -46,7 +44,7 @@ export function RoundStepper({ divisionId, pages, page, onTurn }: Props) {
             {page.title}
           </Text>
           {pages.length > 1 && <Icon name="chevron-down" size={14} tone="muted" />}
-          {flag !== false && <Pill tint="warn" label={flag} />}
+          {flag !== null && <Pill tint="warn" label={flag} />}
         </View>
         <Text size="xs" tone="muted" className="text-center">
           {progress}

@@ -1,6 +1,7 @@
 import { remainingRounds, type Round } from '@/league/rounds';
 import { unpublishedRounds } from '@/league/season';
 import type { DivisionData } from '@/league/types';
+import { counted } from '@/league/wording';
 import { ukDateRange } from '@/shared/utils/ukTime';
 
 export interface PagerPage {
@@ -41,3 +42,12 @@ export const fixturesOn = ({ round }: PagerPage) => round?.games.map((game) => g
 
 export const movedGamesOn = ({ round }: PagerPage) =>
   round?.games.filter((game) => game.isRearranged || game.fixture.status === 'postponed') ?? [];
+
+/** What the fan might otherwise miss: this round's moved games, or games left on earlier pages. */
+export function pageFlag(pages: readonly PagerPage[], page: PagerPage): string | null {
+  if (page.round?.isLeftover) return 'Catch-up';
+  const moved = movedGamesOn(page).length;
+  if (moved > 0) return `${counted(moved, 'game')} moved`;
+  const earlier = pages.slice(0, pages.indexOf(page)).flatMap(movedGamesOn).length;
+  return earlier > 0 ? counted(earlier, 'earlier game') : null;
+}

@@ -19,8 +19,8 @@ export function SavedTables() {
   const [isConfirming, setConfirming] = useState(false);
 
   const clear = async () => {
-    await sync.clearCache();
-    showToast({ message: 'Cache cleared', isFailure: false });
+    const isFailure = !(await sync.clearCache());
+    showToast({ message: isFailure ? "Couldn't clear the cache" : 'Cache cleared', isFailure });
   };
 
   return (

@@ -7,6 +7,8 @@ import { Card, dividerAbove } from '@/shared/components/ui/Card';
 import { IconTile } from '@/shared/components/ui/IconTile';
 import { ListRow } from '@/shared/components/ui/ListRow';
 
+import { followedClubId } from '../services/options';
+
 const SIZE_NAMES = { small: 'Small widget', medium: 'Medium widget', large: 'Large widget' };
 
 interface Props {
@@ -21,8 +23,7 @@ interface RowProps extends Pick<Props, 'onOpen'> {
 }
 
 function PlacedRow({ widget, index, onOpen }: RowProps) {
-  const favouriteId = useFavouriteId();
-  const club = useClub(widget.mode === 'team' ? (widget.clubId ?? favouriteId) : null);
+  const club = useClub(followedClubId(widget, useFavouriteId()));
   const shows = club
     ? `Centred on ${club.shortName}`
     : `${DIVISIONS[widget.divisionId].name}, from the top`;

@@ -6,6 +6,7 @@ import { useNow } from '@/shared/hooks/useNow';
 
 import { buildCatalogue, buildSnapshots } from '../services/buildDocuments';
 import { resolveWidget, type ResolvedWidget } from '../services/lookup';
+import { followedClubId } from '../services/options';
 
 export interface Preview {
   size: WidgetSize;
@@ -15,11 +16,10 @@ export interface Preview {
 
 /** The table that the previews need, whether or not it has been fetched. */
 export function usePreviewedDivision(): DivisionId {
-  const { mode, clubId, divisionId } = useWidgets((widgets) => widgets.defaults);
-  const favouriteId = useFavouriteId();
-  const followedId = mode === 'team' ? (clubId ?? favouriteId) : null;
+  const defaults = useWidgets((widgets) => widgets.defaults);
+  const followedId = followedClubId(defaults, useFavouriteId());
   const followedDivision = useDivisionOf(followedId);
-  return followedId === null ? divisionId : followedDivision;
+  return followedId === null ? defaults.divisionId : followedDivision;
 }
 
 /** Resolves a widget left at "App default", from the same documents that the bridge is given. */

@@ -1,4 +1,6 @@
 import { clubOfRow } from '@/league/clubs';
+import { compareSeasons } from '@/league/membership';
+import { compareText } from '@/league/ranking';
 import { DIVISION_IDS, type DivisionId, type StandingRow } from '@/league/types';
 import { counted } from '@/league/wording';
 import type { WidgetOptions, WidgetSize } from '@/shared/api/widgetBridge';
@@ -12,7 +14,7 @@ import type {
   WidgetSnapshots,
 } from './documents';
 import type { Figure } from './metrics';
-import { fillOptions } from './options';
+import { fillOptions, followedClubId } from './options';
 
 // Lookup.swift and Lookup.kt make these same look-ups. Change the three together.
 
@@ -50,8 +52,7 @@ export interface ResolvedWidget {
 }
 
 function isLater(a: WidgetSnapshot, b: WidgetSnapshot): boolean {
-  if (a.season !== null && b.season !== null && a.season !== b.season) return a.season > b.season;
-  return a.changedAt > b.changedAt;
+  return (compareSeasons(a.season, b.season) || compareText(a.changedAt, b.changedAt)) > 0;
 }
 
 /** Around promotion two tables can list a club: the later season wins, then the later change. */
@@ -108,7 +109,7 @@ export function resolveWidget(
 ): ResolvedWidget {
   const filled = fillOptions(catalogue.defaults, options);
   const clubId = filled.clubId ?? catalogue.favouriteClubId;
-  const followed = filled.mode === 'team' ? snapshotListing(snapshots, clubId) : undefined;
+  const followed = snapshotListing(snapshots, followedClubId(filled, catalogue.favouriteClubId));
   const divisionId = followed?.divisionId ?? filled.divisionId;
   const division = catalogue.divisions.find(({ id }) => id === divisionId);
   if (!division) throw new Error(`The widget catalogue has no division "${divisionId}".`);

@@ -15,3 +15,8 @@ export function fillOptions(defaults: WidgetOptions, own: Partial<WidgetOptions>
     showBadges: own.showBadges ?? defaults.showBadges,
   };
 }
+
+/** The club that a widget centres on, if any. */
+export function followedClubId({ mode, clubId }: WidgetOptions, favouriteId: string | null) {
+  return mode === 'team' ? (clubId ?? favouriteId) : null;
+}

@@ -9,6 +9,7 @@ interface Toast {
 export const toastStore = createStore<{ toast: Toast | null }>(() => ({ toast: null }));
 
 export function showToast(toast: Toast): void {
-  toastStore.setState({ toast });
+  // A copy, so that the same message twice running gets its full time twice.
+  toastStore.setState({ toast: { ...toast } });
   AccessibilityInfo.announceForAccessibility(toast.message);
 }
