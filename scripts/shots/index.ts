@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 
 import { buildWeb } from '../browser/expoExport';
 import { startRig } from '../browser/rig';
+import { writeReadmePicture } from './readmePicture';
 import { SCENES } from './scenes';
 import { stageScene } from './stageScene';
 
@@ -9,7 +10,10 @@ const HEIGHTS: Record<string, number> = { 320: 568, 390: 844, 430: 932 };
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { width: { type: 'string', multiple: true, default: ['320', '390', '768'] } },
+  options: {
+    width: { type: 'string', multiple: true, default: ['320', '390', '768'] },
+    readme: { type: 'boolean' },
+  },
 });
 
 const wanted = Object.entries(SCENES).filter(
@@ -34,6 +38,7 @@ async function main() {
   buildWeb();
   for (const width of values.width)
     await Promise.all([shootAll(width, 'dark'), shootAll(width, 'light')]);
+  if (values.readme) await writeReadmePicture();
   console.log(`Wrote ${wanted.length * values.width.length * 2} pictures to shots/`);
 }
 
