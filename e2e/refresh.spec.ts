@@ -186,3 +186,13 @@ test('a live table updates itself, through lost signal, to full time', async ({ 
   await expect(banner(page)).toBeHidden();
   expect(feed.fetchesOf('prem')).toBe(3);
 });
+
+test("the browser's own offline mode raises the banner, and reconnecting lowers it", async ({
+  page,
+}) => {
+  await open(page);
+  await page.context().setOffline(true);
+  await expect(banner(page)).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(banner(page)).toBeHidden();
+});
