@@ -52,6 +52,13 @@ module.exports = defineConfig([
     files: ['src/**'],
     rules: {
       'import/no-default-export': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value=/^react-native-css/]',
+          message: 'Its components are never freed on phones. Use withClasses.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {
@@ -63,7 +70,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/shared/components/ui/{View,Text,Tap}.tsx'],
+    files: ['src/shared/components/ui/{View,Text,Tap,Icon}.tsx'],
     rules: { 'no-restricted-imports': 'off' },
   },
   {

@@ -65,6 +65,16 @@ describe('classes', () => {
     expect(observers.size).toBe(before);
   });
 
+  test("nor for a second visit to a club's page than for the first", async () => {
+    const held = () => classes.map((name) => [name, StyleCollection.styles(name).observers.size]);
+    const visit = () => tap(/^1st, Celtic/).then(() => tap('Back'));
+    await openApp();
+    await visit();
+    const afterOne = held();
+    await visit();
+    expect(held()).toEqual(afterOne);
+  });
+
   test('a tap dims while it is held, and keeps the colours of a theme chosen since', async () => {
     const button = <Tap className="bg-card" />;
     render(themed('dark', button));

@@ -1,7 +1,8 @@
-import { Text } from 'react-native-css/components/Text';
+import { Text, type TextProps } from 'react-native';
 
 import { ICONS } from '@/shared/assets/icons';
 import { TEXT_CLASS, type Tone } from '@/shared/styles/tones';
+import { withClasses } from '@/shared/styles/withClasses';
 
 export type IconName = keyof typeof ICONS;
 
@@ -14,14 +15,10 @@ interface Props {
 }
 
 export function Icon({ name, size = 20, tone = 'ink', colour }: Props) {
-  return (
-    <Text
-      aria-hidden
-      allowFontScaling={false}
-      className={`text-center font-icon ${TEXT_CLASS[tone]}`}
-      style={{ fontSize: size, minWidth: size, ...(colour && { color: colour }) }}
-    >
-      {ICONS[name]}
-    </Text>
-  );
+  return withClasses<TextProps>(Text, `text-center font-icon ${TEXT_CLASS[tone]}`, {
+    'aria-hidden': true,
+    allowFontScaling: false,
+    style: { fontSize: size, minWidth: size, ...(colour && { color: colour }) },
+    children: ICONS[name],
+  });
 }
