@@ -6,6 +6,7 @@ export const POINTS_FOR: Record<Result, number> = { W: 3, D: 1, L: 0 };
 
 export const isFinished = (fixture: Fixture) => fixture.status === 'finished';
 export const isLive = (fixture: Fixture) => fixture.status === 'live';
+export const isPostponed = (fixture: Fixture) => fixture.status === 'postponed';
 
 /** Still to be played, so it can be picked. */
 export const isOpen = (fixture: Fixture) => !isFinished(fixture) && !isLive(fixture);

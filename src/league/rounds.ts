@@ -1,4 +1,4 @@
-import { isFinished, isOnOrToCome } from './fixtures';
+import { isFinished, isOnOrToCome, isPostponed } from './fixtures';
 import type { DivisionData, Fixture } from './types';
 
 /** A round runs from Friday to Monday at most, so a game further off than this was moved. */
@@ -56,10 +56,9 @@ function describeRound(
     .map((fixture) => ({
       fixture,
       isRearranged:
-        fixture.status !== 'postponed' &&
-        Math.abs(Date.parse(fixture.kickoff) - usualTime) > ROUND_REACH_MS,
+        !isPostponed(fixture) && Math.abs(Date.parse(fixture.kickoff) - usualTime) > ROUND_REACH_MS,
     }));
-  const dated = games.filter(({ fixture }) => fixture.status !== 'postponed');
+  const dated = games.filter(({ fixture }) => !isPostponed(fixture));
   const onTime = dated.filter((game) => !game.isRearranged);
   const kickoffs = (onTime.length > 0 ? onTime : dated).map(({ fixture }) => fixture.kickoff);
   const [first] = kickoffs;

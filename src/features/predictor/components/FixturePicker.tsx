@@ -1,5 +1,5 @@
 import { clubInTable } from '@/league/clubs';
-import { isLive } from '@/league/fixtures';
+import { isLive, isPostponed } from '@/league/fixtures';
 import type { RoundGame } from '@/league/rounds';
 import type { Outcome, StandingRow } from '@/league/types';
 import { scoreline } from '@/league/wording';
@@ -27,15 +27,14 @@ function Caption({ game: { fixture, isRearranged } }: { game: RoundGame }) {
       </>
     );
   }
-  const isPostponed = fixture.status === 'postponed';
   return (
     <>
       <Text size="xs" tone="muted">
-        {isPostponed ? 'Date to be set' : ukKickoff(fixture.kickoff)}
+        {isPostponed(fixture) ? 'Date to be set' : ukKickoff(fixture.kickoff)}
       </Text>
-      {(isPostponed || isRearranged) && (
+      {(isPostponed(fixture) || isRearranged) && (
         <Text size="xs" weight="semibold" tone="warn">
-          {isPostponed ? 'Postponed' : 'Rearranged'}
+          {isPostponed(fixture) ? 'Postponed' : 'Rearranged'}
         </Text>
       )}
     </>

@@ -1,20 +1,17 @@
 import { useState } from 'react';
 
 import { DIVISIONS } from '@/league/divisions';
-import { isOpen } from '@/league/fixtures';
 import type { DivisionId } from '@/league/types';
 import { usePredictions } from '@/providers/runtime';
 import { ConfirmSheet } from '@/shared/components/sheet/ConfirmSheet';
 import { Button } from '@/shared/components/ui/Button';
 import { View } from '@/shared/components/ui/View';
 
-import { fixturesOn, type PagerPage } from '../services/pages';
+import { openFixturesOn, type PagerPage } from '../services/pages';
 
 export function PickActions({ divisionId, page }: { divisionId: DivisionId; page: PagerPage }) {
   const [isConfirming, setConfirming] = useState(false);
-  const openIds = fixturesOn(page)
-    .filter(isOpen)
-    .map(({ id }) => id);
+  const openIds = openFixturesOn(page).map(({ id }) => id);
   const hasRoundPicks = usePredictions(({ picks }) =>
     openIds.some((id) => picks[divisionId].has(id)),
   );

@@ -1,5 +1,4 @@
 import { clubInTable } from '@/league/clubs';
-import { isOpen } from '@/league/fixtures';
 import { countedPicks } from '@/league/projection';
 import type { DivisionId } from '@/league/types';
 import { useDivisionData, usePredictions } from '@/providers/runtime';
@@ -11,7 +10,7 @@ import { Text } from '@/shared/components/ui/Text';
 import { View } from '@/shared/components/ui/View';
 import { ukDate } from '@/shared/utils/ukTime';
 
-import { fixturesOn, movedGamesOn, type PagerPage } from '../services/pages';
+import { openFixturesOn, movedGamesOn, type PagerPage } from '../services/pages';
 
 interface Props {
   divisionId: DivisionId;
@@ -33,7 +32,7 @@ export function RoundIndex({ divisionId, pages, current, onChoose }: Props) {
         {pages
           .filter((page) => page.round)
           .map((page) => {
-            const open = fixturesOn(page).filter(isOpen);
+            const open = openFixturesOn(page);
             const picked = countedPicks(open, picks).length;
             const isCurrent = page === current;
             return (

@@ -1,13 +1,12 @@
-import { isOpen } from '@/league/fixtures';
 import { countedPicks } from '@/league/projection';
 import type { DivisionId } from '@/league/types';
 import { usePredictions } from '@/providers/runtime';
 
-import { fixturesOn, pageDates, type PagerPage } from '../services/pages';
+import { openFixturesOn, pageDates, type PagerPage } from '../services/pages';
 
 /** "Sat 27 Jan · 2 of 6 picked" */
 export function useRoundProgress(divisionId: DivisionId, page: PagerPage): string {
-  const open = fixturesOn(page).filter(isOpen);
+  const open = openFixturesOn(page);
   const picked = usePredictions(({ picks }) => countedPicks(open, picks[divisionId]).length);
   return open.length > 0
     ? `${pageDates(page)} · ${picked} of ${open.length} picked`

@@ -1,3 +1,4 @@
+import { isOpen, isPostponed } from '@/league/fixtures';
 import { remainingRounds, type Round } from '@/league/rounds';
 import { unpublishedRounds } from '@/league/season';
 import type { DivisionData } from '@/league/types';
@@ -38,10 +39,11 @@ export function pageDates({ round }: PagerPage): string {
   return round.dates ? ukDateRange(round.dates.first, round.dates.last) : 'Date to be set';
 }
 
-export const fixturesOn = ({ round }: PagerPage) => round?.games.map((game) => game.fixture) ?? [];
+export const openFixturesOn = ({ round }: PagerPage) =>
+  round?.games.map((game) => game.fixture).filter(isOpen) ?? [];
 
 export const movedGamesOn = ({ round }: PagerPage) =>
-  round?.games.filter((game) => game.isRearranged || game.fixture.status === 'postponed') ?? [];
+  round?.games.filter((game) => game.isRearranged || isPostponed(game.fixture)) ?? [];
 
 /** What the fan might otherwise miss: this round's moved games, or games left on earlier pages. */
 export function pageFlag(pages: readonly PagerPage[], page: PagerPage): string | null {

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import type { clubRecord } from '@/league/clubRecord';
 import { clubInTable } from '@/league/clubs';
-import type { ClubMatch } from '@/league/fixtures';
+import { isFinished, isPostponed, type ClubMatch } from '@/league/fixtures';
 import { isSeasonOver } from '@/league/season';
 import type { DivisionData } from '@/league/types';
 import { Section } from '@/shared/components/layout/Section';
@@ -25,8 +25,8 @@ type RowProps = PropsWithChildren<{
 function MatchRow({ data, match, index, spoken, children }: RowProps) {
   const { fixture, isHome, opponentId } = match;
   const opponent = clubInTable(data.standings, opponentId);
-  const date = fixture.status === 'postponed' ? 'Date to be set' : ukDate(fixture.kickoff);
-  const lead = fixture.status === 'finished' ? `${RESULT_WORD[match.result]} against` : 'Against';
+  const date = isPostponed(fixture) ? 'Date to be set' : ukDate(fixture.kickoff);
+  const lead = isFinished(fixture) ? `${RESULT_WORD[match.result]} against` : 'Against';
   const detail = `${isHome ? 'Home' : 'Away'} · ${date}`;
   return (
     <ClubLink
